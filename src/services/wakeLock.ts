@@ -1,0 +1,5 @@
+export interface WakeLock {
+  /** Keeps the screen on until `release`. Idempotent. */
+  acquire(): Promise<void>;
+  release(): Promise<void>;
+}

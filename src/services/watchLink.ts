@@ -1,0 +1,3 @@
+export interface WatchLink {
+  remove(planId: string): Promise<void>;
+}
