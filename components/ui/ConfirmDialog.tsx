@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { colors, spacing } from '@/src/theme';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Shown while mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Overlay label={title} alignment="center" onDismiss={onCancel}>
+      <Card style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.text}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color={colors.muted}>{message}</Text>
+        </ScrollView>
+        <Button
+          label={confirmLabel}
+          variant="filled"
+          color={isDestructive ? colors.danger : colors.accent}
+          onPress={onConfirm}
+        />
+        <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+      </Card>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexShrink: 1,
+    width: '88%',
+    maxWidth: 380,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xl,
+    padding: spacing.lg,
+  },
+  text: { gap: spacing.sm, paddingBottom: spacing.md },
+});

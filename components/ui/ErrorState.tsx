@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '@/src/theme';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="alert-circle" color={colors.danger} title={title} message={message}>
+      <Button label={t('common.retry')} icon="refresh" variant="filled" onPress={onRetry} />
+    </EmptyState>
+  );
+}

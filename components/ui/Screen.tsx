@@ -1,0 +1,34 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { colors } from '@/src/theme';
+
+import { layout } from './layout';
+
+interface ScreenProps {
+  /** Spans a tablet's full width instead of a centered column. */
+  isFullWidth?: boolean;
+  /** Typically a Header, then ScrollContent or a list, then a Footer. */
+  children: ReactNode;
+}
+
+/** Keeps its children inside the safe area and above the keyboard. */
+export function Screen({ isFullWidth = false, children }: ScreenProps) {
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView
+        edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined}
+        style={layout.fill}
+      >
+        <View style={[layout.fill, !isFullWidth && layout.column]}>{children}</View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, Switch } from 'react-native';
+
+import { colors, sizes } from '@/src/theme';
+
+import { LabelStack } from './LabelStack';
+import { Row } from './Row';
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+// react-native-web reads the thumb color of the on state from `activeThumbColor`.
+const THUMB_PROPS = { thumbColor: colors.text, activeThumbColor: colors.text };
+const TRACK_COLORS = { false: colors.placeholder, true: colors.accent };
+
+export function SwitchRow({
+  label,
+  description,
+  value,
+  onValueChange,
+  isDisabled = false,
+}: SwitchRowProps) {
+  return (
+    <Row style={styles.row}>
+      <LabelStack title={label} description={description} />
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onValueChange}
+        disabled={isDisabled}
+        trackColor={TRACK_COLORS}
+        {...THUMB_PROPS}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, gap: 12 },
+});
