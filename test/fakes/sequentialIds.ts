@@ -1,0 +1,4 @@
+export function createIdSequence(prefix = 'id') {
+  let idCount = 0;
+  return () => `${prefix}-${++idCount}`;
+}
