@@ -30,3 +30,9 @@ export interface Speaker {
   speak(text: string): Promise<void>;
   stop(): Promise<void>;
 }
+
+export interface AlertServices {
+  readonly notifier: Notifier;
+  readonly haptics: Haptics;
+  readonly speaker: Speaker;
+}
