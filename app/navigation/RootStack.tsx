@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
 
 import { ClimbsScreen } from '@/app/screens/ClimbsScreen';
 import { CueEditorScreen } from '@/app/screens/CueEditorScreen';
@@ -27,22 +25,16 @@ import type { RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-/** The toast is rendered inside the focused screen because a native modal covers the root view. */
-function ScreenLayout({ children }: { children: ReactNode }) {
-  const isFocused = useIsFocused();
-  return (
-    <>
-      {children}
-      {isFocused && <ToastHost />}
-    </>
-  );
-}
-
 export function RootStack() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+      screenLayout={({ children }) => (
+        <>
+          {children}
+          <ToastHost />
+        </>
+      )}
     >
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="PlanEditor" component={PlanEditorTabs} />

@@ -5,6 +5,7 @@ import { colors, spacing } from '@/src/theme';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { ModalHost } from './ModalHost';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -30,23 +31,25 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
-    <Overlay label={title} alignment="center" onDismiss={onCancel}>
-      <Card style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.text}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          <Text color={colors.muted}>{message}</Text>
-        </ScrollView>
-        <Button
-          label={confirmLabel}
-          variant="filled"
-          color={isDestructive ? colors.danger : colors.accent}
-          onPress={onConfirm}
-        />
-        <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-      </Card>
-    </Overlay>
+    <ModalHost label={title}>
+      <Overlay alignment="center" onDismiss={onCancel}>
+        <Card style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.text}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            <Text color={colors.muted}>{message}</Text>
+          </ScrollView>
+          <Button
+            label={confirmLabel}
+            variant="filled"
+            color={isDestructive ? colors.danger : colors.accent}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+        </Card>
+      </Overlay>
+    </ModalHost>
   );
 }
 

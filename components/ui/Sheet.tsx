@@ -7,6 +7,7 @@ import { colors, spacing } from '@/src/theme';
 import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
+import { ModalHost } from './ModalHost';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { SheetSurface } from './SheetSurface';
@@ -28,25 +29,27 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: S
   const requestClose = hasUnsavedChanges ? () => setIsConfirming(true) : onClose;
 
   return (
-    <Overlay label={title} alignment="flex-end" onDismiss={requestClose}>
-      <SheetSurface onDismiss={requestClose}>
-        <Row style={styles.header}>
-          <Text variant="heading" role="heading" style={layout.fill}>
-            {title}
-          </Text>
-          <IconButton
-            label={t('common.close')}
-            icon="close"
-            color={colors.muted}
-            onPress={requestClose}
-          />
-        </Row>
-        {children}
-      </SheetSurface>
+    <ModalHost label={title}>
+      <Overlay isCovered={isConfirming} alignment="flex-end" onDismiss={requestClose}>
+        <SheetSurface onDismiss={requestClose}>
+          <Row style={styles.header}>
+            <Text variant="heading" role="heading" style={layout.fill}>
+              {title}
+            </Text>
+            <IconButton
+              label={t('common.close')}
+              icon="close"
+              color={colors.muted}
+              onPress={requestClose}
+            />
+          </Row>
+          {children}
+        </SheetSurface>
+      </Overlay>
       {isConfirming && (
         <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
       )}
-    </Overlay>
+    </ModalHost>
   );
 }
 

@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { dismissToast, toastStore } from '@/src/store/toastStore';
+import { dismissToast, registerToastHost, toastStore } from '@/src/store/toastStore';
 import { colors, radii, sizes, spacing } from '@/src/theme';
 
 import { Icon } from './Icon';
@@ -20,7 +20,12 @@ const HEADER_CLEARANCE = 60;
 export function ToastHost() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const toast = useStore(toastStore, (state) => state.toast);
+  const hostId = useId();
+  const toast = useStore(toastStore, (state) =>
+    state.hostIds.at(-1) === hostId ? state.toast : null,
+  );
+
+  useEffect(() => registerToastHost(hostId), [hostId]);
 
   useEffect(() => {
     if (!toast) return;

@@ -5,7 +5,19 @@ interface Toast {
   readonly message: string;
 }
 
-export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  readonly toast: Toast | null;
+  /** Each screen and modal has a host, since it covers those before it. The last one shows the toast. */
+  readonly hostIds: readonly string[];
+}
+
+export const toastStore = createStore<ToastState>(() => ({ toast: null, hostIds: [] }));
+
+export function registerToastHost(hostId: string): () => void {
+  toastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    toastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+}
 
 export function showToast(tone: Toast['tone'], message: string): void {
   toastStore.setState({ toast: { tone, message } });
