@@ -1,3 +1,6 @@
+import { createSamplePlan } from '@/src/plan/sample/samplePlan';
+import { createSampleRoute } from '@/src/plan/sample/sampleRoute';
+import { createIdSequence } from '@/test/fakes/sequentialIds';
 import { buildPlan } from '@/test/support/builders';
 import { buildRouteSource } from '@/test/support/gpx';
 
@@ -76,4 +79,10 @@ export async function setDiskFull(page, isDiskFull) {
 
 export async function advanceClock(page, durationMs) {
   await page.evaluate((ms) => window.cueline.standIns.clock.advanceBy(ms), durationMs);
+}
+
+export async function seedSamplePlan(page, overrides = {}) {
+  const route = createSampleRoute();
+  const samplePlan = createSamplePlan(route, createIdSequence(), '2027-01-01T08:00:00.000Z');
+  return { route, plan: await seedPlan(page, route, { ...samplePlan, ...overrides }) };
 }

@@ -14,10 +14,12 @@ import metricAlert from './metricAlert.json';
 import planEditor from './planEditor.json';
 import plans from './plans.json';
 import presets from './presets.json';
+import privacy from './privacy.json';
 import readiness from './readiness.json';
 import rehearsal from './rehearsal.json';
 import replaceRoute from './replaceRoute.json';
 import route from './route.json';
+import sample from './sample.json';
 import series from './series.json';
 import settings from './settings.json';
 import timeline from './timeline.json';
@@ -42,10 +44,12 @@ export const en = {
   planEditor,
   plans,
   presets,
+  privacy,
   readiness,
   rehearsal,
   replaceRoute,
   route,
+  sample,
   series,
   settings,
   timeline,
