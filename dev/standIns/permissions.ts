@@ -1,6 +1,46 @@
-import type { Services } from '@/src/services';
+import type { Permissions, PermissionState, PermissionStatus } from '@/src/services/permissions';
+import type { WakeLock } from '@/src/services/wakeLock';
+import { createStore } from 'zustand/vanilla';
 
-// SCAFFOLD
+import { createPersistedStore } from './persistedStore';
+
+interface AccessState extends PermissionState {
+  /** The simulated user's answer to a system prompt. */
+  readonly promptAnswer: Exclude<PermissionStatus, 'undetermined'>;
+  readonly settingsOpenCount: number;
+}
+
+const INITIAL_STATE: AccessState = {
+  foregroundLocation: 'undetermined',
+  backgroundLocation: 'undetermined',
+  notifications: 'undetermined',
+  isLocationPrecise: true,
+  isLocationEnabled: true,
+  promptAnswer: 'granted',
+  settingsOpenCount: 0,
+};
+
 export function createPermissionStandIns() {
-  return {} as Pick<Services, 'permissions' | 'wakeLock'>;
+  const state = createPersistedStore('permissions', INITIAL_STATE);
+  // Not persisted: a wake lock ends with its process.
+  const wakeLockState = createStore(() => ({ isHeld: false }));
+
+  const permissions: Permissions = {
+    getState: async () => state.getState(),
+    async request(kind) {
+      const { [kind]: status, promptAnswer } = state.getState();
+      if (status === 'undetermined') state.setState({ [kind]: promptAnswer });
+    },
+    async openSettings() {
+      state.setState(({ settingsOpenCount }) => ({ settingsOpenCount: settingsOpenCount + 1 }));
+    },
+    subscribe: (listener) => state.subscribe(() => listener()),
+  };
+
+  const wakeLock: WakeLock = {
+    acquire: async () => wakeLockState.setState({ isHeld: true }),
+    release: async () => wakeLockState.setState({ isHeld: false }),
+  };
+
+  return { state, wakeLockState, permissions, wakeLock };
 }

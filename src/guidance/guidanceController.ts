@@ -1,3 +1,6 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Plan } from '@/src/plan/plan';
 import type { PlanRepository } from '@/src/plan/planRepository';
 import type { Services } from '@/src/services';
 import type { SettingsStore } from '@/src/storage/settingsStore';
@@ -10,5 +13,6 @@ interface Dependencies {
 
 // SCAFFOLD
 export function createGuidanceController(_dependencies: Dependencies) {
-  return { restore: async () => {}, discardSession: async () => {} };
+  const state = createStore<{ active: { plan: Plan } | null }>(() => ({ active: null }));
+  return { state, restore: async () => {}, discardSession: async () => {} };
 }

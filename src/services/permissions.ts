@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './subscription';
+
 export type PermissionKind = 'foregroundLocation' | 'backgroundLocation' | 'notifications';
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
@@ -13,4 +15,6 @@ export interface Permissions {
   /** Shows the system prompt if the platform still allows it. */
   request(kind: PermissionKind): Promise<void>;
   openSettings(): Promise<void>;
+  /** Calls `listener` whenever the state may have changed, such as on return from Settings. */
+  subscribe(listener: () => void): Unsubscribe;
 }

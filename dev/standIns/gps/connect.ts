@@ -1,0 +1,39 @@
+import { navigationRef } from '@/app/navigation/routes';
+import type { Runtime } from '@/src/runtime';
+
+import type { GpsSimulator } from './simulator';
+import { createPlanTrack } from './track';
+
+function findOpenPlanId(): string | null {
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  const planIds = routes.flatMap(({ params }) =>
+    params && 'planId' in params ? String(params.planId) : [],
+  );
+  return planIds.at(-1) ?? null;
+}
+
+/** Keeps `gps` on the course that is open in the app. */
+export function connectGpsSimulator(gps: GpsSimulator, runtime: Runtime): void {
+  const { planRepository, services } = runtime;
+
+  async function loadCourse(): Promise<void> {
+    const { planId } = gps.state.getState();
+    const plan = planId === null ? null : await services.planStore.get(planId);
+    const routeData = plan && (await services.planStore.readRoute(plan).catch(() => null));
+    if (planId !== gps.state.getState().planId) return;
+    gps.tracks.setState({ course: plan && routeData && createPlanTrack(plan, routeData.route) });
+  }
+
+  void loadCourse();
+  planRepository.subscribe(() => void loadCourse());
+  gps.state.subscribe(({ planId }, previousState) => {
+    if (planId === previousState.planId) return;
+    gps.tracks.setState({ course: null });
+    void loadCourse();
+  });
+
+  navigationRef.addListener('state', () => {
+    const planId = findOpenPlanId();
+    if (planId !== null && !gps.state.getState().isMoving) gps.selectPlan(planId);
+  });
+}
