@@ -11,6 +11,7 @@ import guidance from './guidance.json';
 import history from './history.json';
 import importMessages from './import.json';
 import metricAlert from './metricAlert.json';
+import parsing from './parsing.json';
 import planEditor from './planEditor.json';
 import plans from './plans.json';
 import presets from './presets.json';
@@ -41,6 +42,7 @@ export const en = {
   history,
   import: importMessages,
   metricAlert,
+  parsing,
   planEditor,
   plans,
   presets,
