@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import { type Plan, planSchema } from '@/src/plan/plan';
+import { parseGpx } from '@/src/route/gpx/parseGpx';
 import type {
   PlanEntry,
   PlanStore,
@@ -66,9 +67,17 @@ export function createPlanStore(keyValueStore: KeyValueStore, fileStore: FileSto
 
   async function readRoute(key: RouteKey): Promise<RouteData> {
     const bytes = await fileStore.readFile(getPointsFileName(key));
-    const routeData = bytes && decodePointsFile(bytes);
-    if (!routeData) throw new Error(`Points file ${getPointsFileName(key)} is missing or corrupt`);
-    return routeData;
+    return (bytes && decodePointsFile(bytes)) ?? rebuildPointsFile(key);
+  }
+
+  async function rebuildPointsFile(key: RouteKey): Promise<RouteData> {
+    const { route, waypoints } = parseGpx(await readGpx(key));
+    try {
+      await fileStore.writeFile(getPointsFileName(key), encodePointsFile({ route, waypoints }));
+    } catch {
+      // The points file is a cache of the GPX, so the plan still opens on a full disk.
+    }
+    return { route, waypoints };
   }
 
   async function deleteUnreferencedFiles(planId: string, fileNames: string[]): Promise<void> {

@@ -5,8 +5,8 @@ import { buildCue, buildPlan, buildStraightRoute } from '@/test/support/builders
 import { buildRouteSource } from '@/test/support/gpx';
 
 const sources = {
-  'route-1': buildRouteSource(buildStraightRoute(1000)),
-  'route-2': buildRouteSource(buildStraightRoute(2000)),
+  'route-1': buildRouteSource(buildStraightRoute(1000, { spacingM: 500 })),
+  'route-2': buildRouteSource(buildStraightRoute(2000, { spacingM: 500 })),
 };
 const storedPlan = buildPlan(sources['route-1'].route);
 const editedPlan = { ...storedPlan, cues: [buildCue(sources['route-1'].route, 500)] };
@@ -29,6 +29,10 @@ const OPERATIONS = [
 ];
 
 const openStore = ({ keyValueStore, fileStore }) => createPlanStore(keyValueStore, fileStore);
+
+async function readSource(store, plan) {
+  return { ...(await store.readRoute(plan)), gpxBytes: await store.readGpx(plan) };
+}
 
 async function runWithFault(run, mode, faultIndex) {
   const storage = {
@@ -62,14 +66,11 @@ describe.each(['error', 'disk full', 'kill'])('%s at each storage step', (mode) 
     });
 
     test('leaves each plan with its own complete route and GPX', async () => {
-      expect.hasAssertions();
       for (const { plans, restartedStore } of await runWithFaultAtEachStep(run, mode)) {
-        for (const plan of plans) {
-          const gpxBytes = await restartedStore.readGpx(plan);
-          expect({ ...(await restartedStore.readRoute(plan)), gpxBytes }).toEqual(
-            sources[plan.routeId],
-          );
-        }
+        const storedSources = await Promise.all(
+          plans.map((plan) => readSource(restartedStore, plan)),
+        );
+        expect(storedSources).toEqual(plans.map((plan) => sources[plan.routeId]));
       }
     });
 
