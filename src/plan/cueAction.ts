@@ -62,3 +62,5 @@ export const hazardActionSchema = z.object({
 });
 
 export type Cutoff = z.infer<typeof cutoffSchema>;
+export type AidStationAction = z.infer<typeof aidStationActionSchema>;
+export type HazardAction = z.infer<typeof hazardActionSchema>;

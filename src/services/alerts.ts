@@ -1,7 +1,9 @@
-import type { AlertStrength } from '@/src/plan/cue';
+import { ALERT_STRENGTHS } from '@/src/plan/cue';
+
+export const ALERT_PATTERNS = [...ALERT_STRENGTHS, 'reminder', 'notice'] as const;
 
 /** Selects the haptic pattern and the Android channel. `notice` is quiet. */
-export type AlertPattern = AlertStrength | 'reminder' | 'notice';
+export type AlertPattern = (typeof ALERT_PATTERNS)[number];
 
 export interface NotificationRequest {
   /** Posting the same id again replaces the notification. */
