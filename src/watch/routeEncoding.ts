@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { Route } from '@/src/route/route';
 
 import { simplifyRoute } from './simplifyRoute';
@@ -9,16 +7,12 @@ const TOLERANCE_M = 1.8;
 const MICRODEGREES_PER_DEGREE = 1e6;
 const DECIMETERS_PER_METER = 10;
 
-const deltasSchema = z.array(z.int()).min(2);
-
 /** Parallel columns of integers. Each element is the difference from the previous value, or from 0. */
-export const encodedRouteSchema = z.object({
-  latDeltasE6: deltasSchema,
-  lonDeltasE6: deltasSchema,
-  distanceDeltasDm: deltasSchema,
-});
-
-type EncodedRoute = z.infer<typeof encodedRouteSchema>;
+export interface EncodedRoute {
+  readonly latDeltasE6: readonly number[];
+  readonly lonDeltasE6: readonly number[];
+  readonly distanceDeltasDm: readonly number[];
+}
 
 /** Values are rounded before they are subtracted, so rounding errors do not accumulate. */
 function encodeDeltas(values: readonly number[], scale: number): number[] {

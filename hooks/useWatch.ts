@@ -1,0 +1,27 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Plan } from '@/src/plan/plan';
+import type { WatchConnection } from '@/src/services/watchLink';
+import { getWatchStatus, type WatchStatus } from '@/src/watch/watchStatus';
+
+import { useRuntime } from './useRuntime';
+import { useSettings } from './useSettings';
+
+export function useWatchConnection(): WatchConnection {
+  return useStore(useRuntime().watchSync.state, (state) => state.connection);
+}
+
+export function useWatchStatus(plan: Plan): WatchStatus {
+  const { units } = useSettings();
+  return useStore(
+    useRuntime().watchSync.state,
+    useShallow((state) => getWatchStatus(state, plan, units)),
+  );
+}
+
+/** The session that the watch last reported as running, or null. */
+export function useWatchSession() {
+  const connection = useWatchConnection();
+  return connection.status === 'ready' ? (connection.report?.session ?? null) : null;
+}
