@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { getZoomAnchor, toPlanePoint } from '@/src/route/display/camera';
+import type { Size } from '@/src/route/display/path';
+import { getRoutePlane, unprojectPoint } from '@/src/route/plane';
+import { getFullRange } from '@/src/route/range';
+import type { RouteMapProps } from '@/src/services/routeMap';
+
+import { DraggableMapPin } from './DraggableMapPin';
+import { MAP_CONTROLS_INSET, MapControls } from './MapControls';
+import { MapCursor } from './MapCursor';
+import { MapLayers } from './MapLayers';
+import { MapScale } from './MapScale';
+import { useMapCamera } from './useMapCamera';
+import { PositionDot } from '../pins/PositionDot';
+
+const OVERSCAN_PX = 200;
+const MAX_TAP_TRAVEL_PX = 10;
+
+export function InteractiveMap({
+  route,
+  focusRange,
+  cursor,
+  draggablePin,
+  onTap,
+  size,
+  ...layerProps
+}: RouteMapProps & { size: Size }) {
+  const { viewport, gesture, fitRoute, zoomAround } = useMapCamera(
+    route,
+    focusRange ?? getFullRange(route),
+    size,
+    MAP_CONTROLS_INSET,
+  );
+  const { drawn, live } = viewport;
+  const scene = { route, viewport, size };
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_TRAVEL_PX)
+    .onStart((screenPoint) => {
+      const camera = live.get();
+      const coordinate = unprojectPoint(
+        getRoutePlane(route),
+        toPlanePoint(camera, size, screenPoint),
+      );
+      onTap?.({ coordinate, metersPerPixel: camera.metersPerPixel });
+    });
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <GestureDetector gesture={tap}>
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
+          </GestureDetector>
+          {/* The key mounts a new drawing together with its transform, so they never disagree for a frame. */}
+          <MapLayers
+            key={Object.values(drawn).join()}
+            scene={scene}
+            overscanPx={OVERSCAN_PX}
+            {...layerProps}
+          />
+        </View>
+      </GestureDetector>
+      <MapScale metersPerPixel={drawn.metersPerPixel} />
+      {cursor && (
+        <MapCursor scene={scene} cursor={cursor}>
+          {draggablePin ? (
+            <DraggableMapPin scene={scene} cursor={cursor} {...draggablePin} />
+          ) : (
+            <PositionDot />
+          )}
+        </MapCursor>
+      )}
+      <MapControls
+        onFit={fitRoute}
+        onZoom={(factor) => zoomAround(getZoomAnchor(route, drawn, size, cursor), factor)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useViewport } from '@/hooks/useViewport';
+import { fitCamera } from '@/src/route/display/camera';
+import type { Size } from '@/src/route/display/path';
+import { getFullRange } from '@/src/route/range';
+import type { RouteMapProps } from '@/src/services/routeMap';
+
+import { MapLayers } from './MapLayers';
+import { MapScale } from './MapScale';
+
+export function StaticMap({
+  route,
+  cues,
+  positionM,
+  focusRange,
+  size,
+}: RouteMapProps & { size: Size }) {
+  const viewport = useViewport(fitCamera(route, focusRange ?? getFullRange(route), size, 0));
+  return (
+    <>
+      <MapLayers
+        scene={{ route, viewport, size }}
+        overscanPx={0}
+        cues={cues}
+        positionM={positionM}
+      />
+      <MapScale metersPerPixel={viewport.drawn.metersPerPixel} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/ui/Touchable';
+import type { PinnedCue } from '@/src/services/routeMap';
+import { sizes } from '@/src/theme';
+
+import { Pin } from './Pin';
+import { usePinLabel } from './usePinLabel';
+
+interface PinButtonProps {
+  cues: readonly PinnedCue[];
+  size: number;
+  /** Without it the pin is decorative, and touches reach whatever is below. */
+  onPress?: (cues: readonly PinnedCue[]) => void;
+}
+
+/** A pin at the center of a touch target. */
+export function PinButton({ cues, size, onPress }: PinButtonProps) {
+  const label = usePinLabel(cues);
+  const pin = <Pin cues={cues} size={size} />;
+
+  return onPress ? (
+    <Touchable label={label} onPress={() => onPress(cues)} style={styles.target}>
+      {pin}
+    </Touchable>
+  ) : (
+    <View aria-hidden style={styles.decorative}>
+      {pin}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  decorative: { pointerEvents: 'none' },
+});

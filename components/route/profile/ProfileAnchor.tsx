@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { getPlacementStyle, type Plot } from './plot';
+import { anchorStyles } from '../pins/anchorStyles';
+
+interface ProfileAnchorProps {
+  plot: Plot;
+  distanceM: number;
+  y: number;
+  children: ReactNode;
+}
+
+/** Keeps its child centered on `distanceM`, at its own size, while the profile zooms and pans. */
+export function ProfileAnchor({ plot, distanceM, y, children }: ProfileAnchorProps) {
+  const { width } = plot;
+  const { live } = plot.viewport;
+  const animatedStyle = useAnimatedStyle(() => getPlacementStyle(live.get(), width, distanceM, y));
+  return <Animated.View style={[anchorStyles.anchor, animatedStyle]}>{children}</Animated.View>;
+}
