@@ -9,12 +9,15 @@ import { type Coordinate, getDistanceM } from './geo';
 import { clamp } from './math';
 import { findNearestPosition, findPassesWithin } from './passes';
 import { createPlane } from './plane';
+import { type DistanceRange, getRangeDistanceM, getSpanM } from './range';
 import { getPositionAt, type Route } from './route';
 
 /** A tap is drawn to a round distance that is this near. */
 export const TAP_SNAP_PX = 4;
 /** A drag is rounded only to the precision of the screen, so that it stays smooth. */
 export const DRAG_SNAP_PX = 1;
+/** A finger that moves further than this is dragging. */
+export const MAX_TAP_TRAVEL_PX = 10;
 const MAX_TAP_OFFSET_PX = 28;
 /** Legs this close are drawn as one line, so a tap cannot choose between them. */
 const LEG_OVERLAP_PX = 4;
@@ -42,6 +45,11 @@ export function snapDistance(
     (stepM) => Math.round(clampedM / stepM) * stepM,
   );
   return candidatesM.find((roundM) => Math.abs(roundM - clampedM) <= toleranceM) ?? clampedM;
+}
+
+/** A round distance near the middle of `range`. */
+export function findRoundCenter(route: Route, range: DistanceRange, unitM: number): number {
+  return snapDistance(route, getRangeDistanceM(range, 0.5), getSpanM(range) / 10, unitM);
 }
 
 /** The next multiple of `stepM` after `distanceM`, or before it if `stepM` is negative. */

@@ -5,6 +5,7 @@ import { getZoomAnchor, toPlanePoint } from '@/src/route/display/camera';
 import type { Size } from '@/src/route/display/path';
 import { getRoutePlane, unprojectPoint } from '@/src/route/plane';
 import { getFullRange } from '@/src/route/range';
+import { MAX_TAP_TRAVEL_PX } from '@/src/route/snapping';
 import type { RouteMapProps } from '@/src/services/routeMap';
 
 import { DraggableMapPin } from './DraggableMapPin';
@@ -16,7 +17,6 @@ import { useMapCamera } from './useMapCamera';
 import { PositionDot } from '../pins/PositionDot';
 
 const OVERSCAN_PX = 200;
-const MAX_TAP_TRAVEL_PX = 10;
 
 export function InteractiveMap({
   route,

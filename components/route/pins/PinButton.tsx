@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormatter } from '@/hooks/useSettings';
 import type { PinnedCue } from '@/src/services/routeMap';
 import { sizes } from '@/src/theme';
 
+import { describePin } from './describePin';
 import { Pin } from './Pin';
-import { usePinLabel } from './usePinLabel';
 
 interface PinButtonProps {
   cues: readonly PinnedCue[];
@@ -16,11 +17,15 @@ interface PinButtonProps {
 
 /** A pin at the center of a touch target. */
 export function PinButton({ cues, size, onPress }: PinButtonProps) {
-  const label = usePinLabel(cues);
+  const formatter = useFormatter();
   const pin = <Pin cues={cues} size={size} />;
 
   return onPress ? (
-    <Touchable label={label} onPress={() => onPress(cues)} style={styles.target}>
+    <Touchable
+      label={describePin(cues, formatter)}
+      onPress={() => onPress(cues)}
+      style={styles.target}
+    >
       {pin}
     </Touchable>
   ) : (

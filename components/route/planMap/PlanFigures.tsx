@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormatter } from '@/hooks/useSettings';
+import { getTotalIntake } from '@/src/plan/fuel/intake';
+import { createSchedule } from '@/src/plan/pacing/schedule';
+import type { Plan } from '@/src/plan/plan';
+import { SECONDS_PER_UNIT } from '@/src/plan/units/conversion';
+import { hasElevation } from '@/src/route/elevation';
+import type { Route } from '@/src/route/route';
+import { colors, sizes } from '@/src/theme';
+
+const NO_VALUE = '–';
+
+interface PlanFiguresProps {
+  plan: Plan;
+  route: Route;
+  onFuelPress: () => void;
+}
+
+export function PlanFigures({ plan, route, onFuelPress }: PlanFiguresProps) {
+  const { t } = useTranslation();
+  const { formatDistance, formatLength, formatQuantity } = useFormatter();
+  const formatChange = (changeM: number) =>
+    hasElevation(route) ? formatLength(changeM) : NO_VALUE;
+  const figures = [
+    { label: t('common.distance'), value: formatDistance(plan.distanceM) },
+    { label: t('common.ascent'), value: formatChange(plan.ascentM) },
+    { label: t('common.descent'), value: formatChange(plan.descentM) },
+  ];
+
+  const { carbohydrateG } = getTotalIntake(plan.cues);
+  const schedule = createSchedule(plan, route);
+  const carbohydrate = schedule
+    ? t('route.figures.perHour', {
+        amount: formatQuantity((carbohydrateG * SECONDS_PER_UNIT.h) / schedule.finishTimeS, 'g'),
+      })
+    : formatQuantity(carbohydrateG, 'g');
+
+  return (
+    <Row style={styles.figures}>
+      {figures.map(({ label, value }) => (
+        <View key={label} accessible>
+          <Text variant="caption" color={colors.muted}>
+            {label}
+          </Text>
+          <Text variant="figure">{value}</Text>
+        </View>
+      ))}
+      <Touchable
+        label={t('route.figures.openFuel', { amount: carbohydrate })}
+        onPress={onFuelPress}
+        style={styles.link}
+      >
+        <Text variant="caption" color={colors.accent}>
+          {t('route.figures.carbohydrate')}
+          <Icon name="chevron-forward" size={11} color={colors.accent} />
+        </Text>
+        <Text variant="figure">{carbohydrate}</Text>
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,41 @@
+import type { Route } from '@/src/route/route';
+
+import { createCue, type Cue, type CueContent } from './cue';
+
+export const MIN_CUE_SPACING_M = 10;
+/** Keeps two cues that are a typed 10 m apart from counting as closer. */
+const ROUNDING_MARGIN_M = 1e-6;
+
+/** What the cue editor opens: a stored cue, or a new one with a distance for each of its passes. */
+export type CueTarget = { cueId: string } | { distancesM: number[]; initialContent?: CueContent };
+
+/** Where one cue of the editor stands. A cue for every pass has several placements. */
+export interface Placement {
+  readonly id: string;
+  readonly distanceM: number;
+}
+
+export function createPlacedCues(
+  route: Route,
+  placements: readonly Placement[],
+  content: CueContent,
+  seriesId: string | null,
+): Cue[] {
+  return placements.map(({ id, distanceM }) => ({
+    ...createCue(id, content, route, distanceM),
+    seriesId,
+  }));
+}
+
+/** The first of `cues` that is under 10 m along the route from one of `placements`. */
+export function findCrowdedCue(
+  cues: readonly Cue[],
+  placements: readonly Placement[],
+): Cue | undefined {
+  return cues.find((cue) =>
+    placements.some(
+      ({ distanceM }) =>
+        Math.abs(cue.distanceFromStartM - distanceM) < MIN_CUE_SPACING_M - ROUNDING_MARGIN_M,
+    ),
+  );
+}
