@@ -1,11 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { RootNavigation, ScreenProps } from '@/app/navigation/routes';
+import { type LoadedPlan, PlanLoader } from '@/components/plan/PlanLoader';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { PayloadSummary } from '@/components/watch/PayloadSummary';
+import { RaceDaySteps } from '@/components/watch/RaceDaySteps';
+import { TransferButton } from '@/components/watch/TransferButton';
+import { TransferStatus } from '@/components/watch/TransferStatus';
+import { WatchUnavailable } from '@/components/watch/WatchUnavailable';
+import { useSendToWatch, useWatchConnection, useWatchStatus } from '@/hooks/useWatch';
 
-// SCAFFOLD
-export function SendToWatchScreen() {
+export function SendToWatchScreen({ route }: ScreenProps<'SendToWatch'>) {
+  return (
+    <PlanLoader planId={route.params.planId}>
+      {(loadedPlan) => <SendToWatch {...loadedPlan} />}
+    </PlanLoader>
+  );
+}
+
+function SendToWatch({ plan, route }: LoadedPlan) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const connection = useWatchConnection();
+  const status = useWatchStatus(plan);
+  const sendPlan = useSendToWatch(plan, route);
+  const params = { planId: plan.id };
+
   return (
     <Screen>
-      <Header title="SendToWatch" />
+      <Header title={t('watch.title')} subtitle={plan.name} />
+      {connection.status === 'ready' ? (
+        <>
+          <ScrollContent>
+            <TransferStatus status={status} />
+            <PayloadSummary
+              plan={plan}
+              onEditMetricAlert={() => navigation.navigate('MetricAlert', params)}
+            />
+            {status.type === 'on_watch' && <RaceDaySteps />}
+          </ScrollContent>
+          <Footer>
+            <TransferButton status={status} onSend={sendPlan} onDone={navigation.goBack} />
+          </Footer>
+        </>
+      ) : (
+        <>
+          <ScrollContent>
+            <WatchUnavailable status={connection.status} />
+          </ScrollContent>
+          <Footer>
+            <Button
+              label={t('watch.startPhoneGuidance')}
+              icon="play"
+              variant="filled"
+              onPress={() => navigation.replace('Readiness', params)}
+            />
+          </Footer>
+        </>
+      )}
     </Screen>
   );
 }

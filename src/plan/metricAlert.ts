@@ -69,3 +69,7 @@ export function getActiveMetricAlert({ activity, metricAlert }: Plan): MetricAle
     ? metricAlert
     : null;
 }
+
+export function requiresSensor(metric: Metric, activity: Activity): boolean {
+  return activity === 'cycle' && (metric === 'power' || metric === 'cadence');
+}

@@ -87,8 +87,8 @@ export function createWatchSync({ services, planRepository, settingsStore }: Dep
       startedAtMs: clock.getNowMs(),
       state: { type: 'sending', isDelivered: false },
     };
-    void updateLog((log) => addTransfer(log, transfer));
     startAckTimeout(transfer);
+    await updateLog((log) => addTransfer(log, transfer));
     try {
       await watchLink.install(createPayload(plan, route, units));
       await updateTransfer(transfer, { type: 'sending', isDelivered: true });

@@ -82,3 +82,12 @@ export function getInitialFormValues(
     },
   };
 }
+
+/** Whether the selected metric's fields were edited. Selecting another metric is not an edit. */
+export function hasFormChanged(
+  { metric, bounds }: MetricAlertFormValues,
+  initialValues: MetricAlertFormValues,
+): boolean {
+  const { low, high } = initialValues.bounds[metric];
+  return bounds[metric].low !== low || bounds[metric].high !== high;
+}
