@@ -3,6 +3,8 @@ import { z } from 'zod';
 export const MAX_ITEM_LENGTH = 40;
 export const MAX_ADVICE_LENGTH = 80;
 export const MAX_CHECKLIST_ITEM_COUNT = 12;
+export const MAX_CUTOFF_DAY_OFFSET = 30;
+const SECONDS_PER_DAY = 86_400;
 
 export const AID_SERVICES = ['water', 'food', 'drop_bag', 'crew', 'medical', 'toilets'] as const;
 export const EQUIPMENT_OPERATIONS = ['put_on', 'take_off', 'swap'] as const;
@@ -34,12 +36,17 @@ export const drinkActionSchema = z.object({
   carbohydrateG: z.number().min(0).max(300),
 });
 
+export const cutoffElapsedSchema = z
+  .number()
+  .positive()
+  .max(MAX_CUTOFF_DAY_OFFSET * SECONDS_PER_DAY);
+
 const cutoffSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('elapsed'), elapsedS: z.number().positive() }),
+  z.object({ type: z.literal('elapsed'), elapsedS: cutoffElapsedSchema }),
   z.object({
     type: z.literal('clock'),
     /** Calendar days after the plan's start date. */
-    dayOffset: z.int().min(0).max(30),
+    dayOffset: z.int().min(0).max(MAX_CUTOFF_DAY_OFFSET),
     minuteOfDay: z.int().min(0).max(1439),
   }),
 ]);
@@ -47,7 +54,7 @@ const cutoffSchema = z.discriminatedUnion('type', [
 export const aidStationActionSchema = z.object({
   services: z.array(z.enum(AID_SERVICES)).max(AID_SERVICES.length),
   checklist: z.array(itemSchema.min(1)).max(MAX_CHECKLIST_ITEM_COUNT),
-  plannedStopS: z.number().min(0).max(86_400),
+  plannedStopS: z.number().min(0).max(SECONDS_PER_DAY),
   cutoff: cutoffSchema.nullable(),
 });
 
@@ -64,3 +71,4 @@ export const hazardActionSchema = z.object({
 export type Cutoff = z.infer<typeof cutoffSchema>;
 export type AidStationAction = z.infer<typeof aidStationActionSchema>;
 export type HazardAction = z.infer<typeof hazardActionSchema>;
+export type EquipmentAction = z.infer<typeof equipmentActionSchema>;

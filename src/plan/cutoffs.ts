@@ -4,11 +4,13 @@ import { set } from 'date-fns/set';
 import { i18n } from '@/src/i18n';
 
 import type { Cue } from './cue';
-import type { Cutoff } from './cueAction';
+import { type Cutoff, MAX_CUTOFF_DAY_OFFSET } from './cueAction';
 import type { Schedule } from './pacing/schedule';
 import { getStartTimeMs } from './pacing/startTime';
 import type { Plan } from './plan';
 import { formatHoursMinutes, type Formatter } from './units/format';
+
+const HALF_DAY_S = 12 * 3600;
 
 type CutoffInput = Pick<Plan, 'cues' | 'startLocalTime'>;
 
@@ -69,6 +71,37 @@ export function getCutoffDeadlineS(
   if (!schedule) return cutoffS;
   const travelS = schedule.getElapsedAt(cue.distanceFromStartM) - schedule.getElapsedAt(distanceM);
   return cutoffS - travelS;
+}
+
+/** The first day on which `minuteOfDay` falls at least `minElapsedS` after the start. */
+function findCutoffDayOffset(
+  minuteOfDay: number,
+  plan: Pick<Plan, 'startLocalTime'>,
+  minElapsedS: number,
+): number {
+  for (let dayOffset = 0; dayOffset <= MAX_CUTOFF_DAY_OFFSET; dayOffset++) {
+    const cutoffS = resolveCutoffS({ type: 'clock', dayOffset, minuteOfDay }, plan);
+    if (cutoffS !== null && cutoffS >= minElapsedS) return dayOffset;
+  }
+  return 0;
+}
+
+/** The likeliest day of a clock cutoff: after the previous cutoff, and nearest the planned arrival. */
+export function inferCutoffDayOffset(
+  minuteOfDay: number,
+  plan: CutoffInput,
+  schedule: Schedule | null,
+  distanceM: number,
+): number {
+  const earlierCutoffsS = listCutoffs(plan)
+    .filter(({ cue }) => cue.distanceFromStartM < distanceM)
+    .map(({ cutoffS }) => cutoffS);
+  const arrivalS = schedule?.getElapsedAt(distanceM) ?? 0;
+  return findCutoffDayOffset(
+    minuteOfDay,
+    plan,
+    Math.max(arrivalS - HALF_DAY_S, ...earlierCutoffsS),
+  );
 }
 
 /** "02:10" for 130. */

@@ -3,6 +3,7 @@ import { i18n } from '@/src/i18n';
 import type { CueContent } from '../cue';
 import type { AidStationAction, HazardAction } from '../cueAction';
 import { formatCutoff } from '../cutoffs';
+import { collapseWhitespace, formatExactDuration, joinClauses } from './phrasing';
 import { formatServings } from '../fuel/commonItems';
 import { getIntake } from '../fuel/intake';
 import type { Formatter } from '../units/format';
@@ -11,15 +12,6 @@ import type { Formatter } from '../units/format';
 interface ActionText {
   readonly action: string;
   readonly detail: string;
-}
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
-function joinClauses(clauses: readonly (string | false | null)[]): string {
-  const text = clauses.filter(Boolean).join(', ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function describeNutrients(content: CueContent, { formatQuantity }: Formatter): string {
@@ -42,7 +34,7 @@ function describeAidStation(
     action: joinClauses(services.map((service) => i18n.t(`delivery.service.${service}`))),
     detail: joinClauses([
       plannedStopS > 0 &&
-        i18n.t('delivery.stop', { duration: formatter.formatDuration(plannedStopS) }),
+        i18n.t('delivery.stop', { duration: formatExactDuration(plannedStopS, formatter) }),
       cutoff && i18n.t('delivery.cutoff', { time: formatCutoff(cutoff, formatter) }),
     ]),
   };
@@ -91,4 +83,16 @@ export function describeAction(content: CueContent, formatter: Formatter): Actio
 export function summarizeAction(content: CueContent, formatter: Formatter): string {
   const { action, detail } = describeAction(content, formatter);
   return action || detail || collapseWhitespace(content.note);
+}
+
+/** "Take 1 gel · 2 facts · Standard". */
+export function summarizeDelivery(content: CueContent, formatter: Formatter): string {
+  const { facts, alert } = content;
+  const parts = [
+    describeAction(content, formatter).action,
+    facts.length > 0 && i18n.t('cueForm.factCount', { count: facts.length }),
+    i18n.t(`cueForm.alert.strength.${alert.strength}`),
+    alert.isSpoken && i18n.t('cueForm.spoken'),
+  ];
+  return parts.filter(Boolean).join(' · ');
 }

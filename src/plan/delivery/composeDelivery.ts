@@ -4,7 +4,7 @@ import type { Route } from '@/src/route/route';
 import type { Cue } from '../cue';
 import type { Plan } from '../plan';
 import type { UnitSystem } from '../settings';
-import { collapseWhitespace, describeAction } from './actionText';
+import { describeAction } from './actionText';
 import {
   type DeliveryMoment,
   type DeliveryTemplate,
@@ -12,6 +12,7 @@ import {
   fillDeliveryTemplate,
 } from './deliveryTemplate';
 import { describeFact } from './facts';
+import { joinSentences } from './phrasing';
 import { createFormatter, type Formatter } from '../units/format';
 
 export interface DeliveryContext {
@@ -26,15 +27,6 @@ export interface Delivery extends DeliveryText {
 }
 
 const UNTIMED_MOMENT: DeliveryMoment = { raceTimeS: null, cutoffClockS: null };
-const SENTENCE_END_PATTERN = /[.!?…。！？]["'”’)]?$/;
-
-function joinSentences(parts: readonly string[]): string {
-  return parts
-    .map(collapseWhitespace)
-    .filter(Boolean)
-    .map((part) => (SENTENCE_END_PATTERN.test(part) ? part : `${part}.`))
-    .join(' ');
-}
 
 /** A mirrored notification has no icon, so the title names the kind unless the athlete's does. */
 function composeNotificationTitle({ kind, title }: Cue): string {

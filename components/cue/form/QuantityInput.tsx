@@ -1,0 +1,29 @@
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+
+import { ParsedTextField } from '@/components/form/ParsedTextField';
+import { layout } from '@/components/ui/layout';
+import type { TextFieldProps } from '@/components/ui/TextField';
+import type { QuantityField } from '@/src/plan/cueForm/quantityFields';
+
+interface QuantityInputProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  field: QuantityField;
+}
+
+/** The input for a QuantityField. It fills its share of a FieldRow. */
+export function QuantityInput<Values extends FieldValues, Output>({
+  field,
+  ...props
+}: QuantityInputProps<Values, Output>) {
+  return (
+    <ParsedTextField
+      keyboardType="decimal-pad"
+      unit={field.unit}
+      parse={field.parse}
+      formatValue={field.formatValue}
+      style={layout.fill}
+      {...props}
+    />
+  );
+}
