@@ -1,5 +1,7 @@
 import { type QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 
+import { copyPlan } from '@/src/plan/copyPlan';
+import type { Plan } from '@/src/plan/plan';
 import type { PlanChange, PlanEdit } from '@/src/plan/planRepository';
 import type { PlanEntry, RouteKey } from '@/src/services/planStore';
 
@@ -33,9 +35,28 @@ export function useEditPlan(planId: string) {
   return useMutation({ mutationFn: (edit: PlanEdit) => planRepository.update(planId, edit) });
 }
 
-export function useDeletePlan() {
+export function useDeletePlan(onDeleted?: () => void) {
   const { planRepository } = useRuntime();
-  return useMutation({ mutationFn: (planId: string) => planRepository.delete(planId) });
+  return useMutation({
+    mutationFn: (planId: string) => planRepository.delete(planId),
+    onSuccess: onDeleted,
+  });
+}
+
+export function useDuplicatePlan() {
+  const { planRepository, services } = useRuntime();
+  const { planStore, createId, clock } = services;
+  return useMutation({
+    async mutationFn(plan: Plan) {
+      const source = {
+        ...(await planStore.readRoute(plan)),
+        gpxBytes: await planStore.readGpx(plan),
+      };
+      const copy = copyPlan(plan, createId, new Date(clock.getNowMs()).toISOString());
+      await planRepository.add(copy, source);
+      return copy;
+    },
+  });
 }
 
 /** Applies a committed change to the cache, so that saving one plan does not re-read all of them. */

@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { HistoryScreen } from '@/app/screens/HistoryScreen';
 import { PlansScreen } from '@/app/screens/PlansScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
+import { useOpenedFiles } from '@/hooks/useIncomingFiles';
 
-import type { HomeTabParams } from './routes';
+import type { HomeTabParams, ScreenProps } from './routes';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
-export function HomeTabs() {
+export function HomeTabs({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
+  useOpenedFiles(() => navigation.navigate('Import'));
+
   return (
     <Tabs.Navigator screenOptions={tabBarOptions}>
       <Tabs.Screen

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PlanMapScreen } from '@/app/screens/PlanMapScreen';
 import { TimelineScreen } from '@/app/screens/TimelineScreen';
+import { PlanEditorHeader } from '@/components/plan/PlanEditorHeader';
 import { PlanLoader } from '@/components/plan/PlanLoader';
-import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 
 import type { ScreenProps } from './routes';
@@ -12,7 +12,7 @@ import { createTabOptions, useTabBarOptions } from './tabOptions';
 
 const Tabs = createBottomTabNavigator<{ Map: undefined; Timeline: undefined }>();
 
-export function PlanEditorTabs({ route: { params } }: ScreenProps<'PlanEditor'>) {
+export function PlanEditorTabs({ navigation, route: { params } }: ScreenProps<'PlanEditor'>) {
   const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
 
@@ -24,7 +24,12 @@ export function PlanEditorTabs({ route: { params } }: ScreenProps<'PlanEditor'>)
           screenOptions={tabBarOptions}
           screenLayout={({ children }) => (
             <Screen isFullWidth>
-              <Header title={loadedPlan.plan.name} />
+              <PlanEditorHeader
+                plan={loadedPlan.plan}
+                onOpenScreen={(screenName) => navigation.navigate(screenName, params)}
+                onDuplicated={(planId) => navigation.replace('PlanEditor', { planId })}
+                onDeleted={() => navigation.popTo('Home')}
+              />
               {children}
             </Screen>
           )}

@@ -8,6 +8,7 @@ import { metricAlertSchema } from './metricAlert';
 
 export const MAX_PLAN_NAME_LENGTH = 60;
 export const MAX_CUE_COUNT = 100;
+export const MAX_GOAL_TIME_S = 30 * 86_400;
 const THUMBNAIL_SAMPLE_COUNT = 80;
 
 export const ACTIVITIES = ['road_run', 'trail_run', 'hike', 'cycle'] as const;
@@ -19,8 +20,8 @@ export const planNameSchema = z.string().trim().min(1).max(MAX_PLAN_NAME_LENGTH)
 const seriesSchema = z.object({
   id: z.string().min(1),
   interval: z.discriminatedUnion('type', [
-    z.object({ type: z.literal('distance'), distanceM: z.number().positive() }),
-    z.object({ type: z.literal('time'), durationS: z.number().positive() }),
+    z.object({ type: z.literal('distance'), distanceM: z.number().min(1) }),
+    z.object({ type: z.literal('time'), durationS: z.number().min(1) }),
   ]),
   fromM: z.number().min(0),
   toM: z.number().min(0),
@@ -30,10 +31,10 @@ const seriesSchema = z.object({
 
 /** The athlete's own hourly intake targets; null where none is set. */
 const fuelTargetsSchema = z.object({
-  carbohydrateG: z.number().positive().nullable(),
-  fluidMl: z.number().positive().nullable(),
-  sodiumMg: z.number().positive().nullable(),
-  caffeineMg: z.number().positive().nullable(),
+  carbohydrateG: z.number().positive().max(300).nullable(),
+  fluidMl: z.number().positive().max(5000).nullable(),
+  sodiumMg: z.number().positive().max(5000).nullable(),
+  caffeineMg: z.number().positive().max(1000).nullable(),
 });
 
 export const planSchema = z.object({
@@ -53,7 +54,7 @@ export const planSchema = z.object({
   /** Evenly spaced elevations, null in gaps, so that lists draw a profile without the route. */
   thumbnailElevationsM: z.array(z.number().nullable()),
   /** Finish time including planned stops. */
-  goalTimeS: z.number().positive().nullable(),
+  goalTimeS: z.number().positive().max(MAX_GOAL_TIME_S).nullable(),
   /** Wall-clock `YYYY-MM-DDTHH:mm` with no time zone, so it still holds after travel to the race. */
   startLocalTime: z.iso.datetime({ local: true, precision: -1 }).nullable(),
   fuelTargets: fuelTargetsSchema,
