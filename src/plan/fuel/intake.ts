@@ -1,4 +1,5 @@
 import type { CueContent } from '../cue';
+import type { Formatter } from '../units/format';
 
 export const NUTRIENTS = ['carbohydrateG', 'fluidMl', 'sodiumMg', 'caffeineMg'] as const;
 
@@ -6,6 +7,17 @@ export type Nutrient = (typeof NUTRIENTS)[number];
 export type Intake = Readonly<Record<Nutrient, number>>;
 
 const NO_INTAKE: Intake = { carbohydrateG: 0, fluidMl: 0, sodiumMg: 0, caffeineMg: 0 };
+
+export function mapNutrients<Value>(
+  getValue: (nutrient: Nutrient) => Value,
+): Record<Nutrient, Value> {
+  return {
+    carbohydrateG: getValue('carbohydrateG'),
+    fluidMl: getValue('fluidMl'),
+    sodiumMg: getValue('sodiumMg'),
+    caffeineMg: getValue('caffeineMg'),
+  };
+}
 
 export function getIntake({ kind, action }: CueContent): Intake {
   switch (kind) {
@@ -24,9 +36,11 @@ export function getIntake({ kind, action }: CueContent): Intake {
 }
 
 export function getTotalIntake(cues: readonly CueContent[]): Intake {
-  const total = { ...NO_INTAKE };
-  for (const intake of cues.map(getIntake)) {
-    for (const nutrient of NUTRIENTS) total[nutrient] += intake[nutrient];
-  }
-  return total;
+  const intakes = cues.map(getIntake);
+  return mapNutrients((nutrient) => intakes.reduce((sum, intake) => sum + intake[nutrient], 0));
+}
+
+export function formatIntake(nutrient: Nutrient, value: number, formatter: Formatter): string {
+  if (nutrient === 'fluidMl') return formatter.formatVolume(value);
+  return formatter.formatQuantity(value, nutrient === 'carbohydrateG' ? 'g' : 'mg');
 }
