@@ -11,19 +11,22 @@ interface ParsedTextFieldProps<Values extends FieldValues, Output> extends TextF
   formatValue: (value: number) => string;
 }
 
-/** A FormTextField that shows how its text was read. `hint` shows while the text does not parse. */
+/** A FormTextField that shows how its text was read. `hint` shows if the reading adds nothing. */
 export function ParsedTextField<Values extends FieldValues, Output>({
   parse,
   formatValue,
   hint,
   ...props
 }: ParsedTextFieldProps<Values, Output>) {
-  const result = parse(useWatch({ control: props.control, name: props.name }));
+  const text: string = useWatch({ control: props.control, name: props.name });
+  const result = parse(text);
+  const reading = result.isValid ? formatValue(result.value) : null;
+  const repeatsField = reading === `${text} ${props.unit ?? ''}`.trim();
   return (
     <FormTextField
       autoCapitalize="none"
       autoCorrect={false}
-      hint={result.isValid ? formatValue(result.value) : hint}
+      hint={reading === null || repeatsField ? hint : reading}
       {...props}
     />
   );

@@ -4,3 +4,7 @@ const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '').trimEnd();
 }
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

@@ -15,9 +15,10 @@ export interface Schedule {
   readonly finishTimeS: number;
   readonly movingTimeS: number;
   readonly stoppedTimeS: number;
-  readonly levelSpeedMps: number;
   /** Planned seconds from the start to the arrival at `distanceM`, before any stop there. */
   getElapsedAt(distanceM: number): number;
+  /** Planned seconds between two distances, without stops. */
+  getMovingTimeBetween(fromM: number, toM: number): number;
   /** Planned distance from the start after `elapsedS`. Constant during a stop. */
   getDistanceAt(elapsedS: number): number;
 }
@@ -48,7 +49,6 @@ export function createSchedule(plan: ScheduleInput, route: Route): Schedule | nu
   const minFinishTimeS = stoppedTimeS + getMinMovingTimeS(plan.activity, route.distanceM);
   const finishTimeS = Math.max(plan.goalTimeS, minFinishTimeS);
   const movingTimeS = finishTimeS - stoppedTimeS;
-  const levelSpeedMps = totalEffortM / movingTimeS;
 
   function getMovingTimeAt(distanceM: number): number {
     return (interpolateSeries(cumDistM, cumEffortM, distanceM) / totalEffortM) * movingTimeS;
@@ -64,8 +64,15 @@ export function createSchedule(plan: ScheduleInput, route: Route): Schedule | nu
       const sinceArrivalS = movedS - getMovingTimeAt(stop.distanceFromStartM);
       movedS -= clamp(sinceArrivalS, 0, getPlannedStopS(stop));
     }
-    return interpolateSeries(cumEffortM, cumDistM, movedS * levelSpeedMps);
+    return interpolateSeries(cumEffortM, cumDistM, (movedS / movingTimeS) * totalEffortM);
   }
 
-  return { finishTimeS, movingTimeS, stoppedTimeS, levelSpeedMps, getElapsedAt, getDistanceAt };
+  return {
+    finishTimeS,
+    movingTimeS,
+    stoppedTimeS,
+    getElapsedAt,
+    getMovingTimeBetween: (fromM, toM) => getMovingTimeAt(toM) - getMovingTimeAt(fromM),
+    getDistanceAt,
+  };
 }

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -17,6 +18,17 @@ export function getStartTimeMs({ startLocalTime }: StartInput): number | null {
 /** The `Plan.startLocalTime` value for `date`. */
 export function formatStartLocalTime(date: Date): string {
   return format(date, "yyyy-MM-dd'T'HH:mm");
+}
+
+/** Tomorrow morning, as the initial value of the picker. */
+export function suggestStartLocalTime(nowMs: number): string {
+  return format(addDays(nowMs, 1), "yyyy-MM-dd'T09:00'");
+}
+
+/** "Saturday 12 June 2027", or null if the plan has no start time. */
+export function formatStartDate(plan: StartInput): string | null {
+  const startTimeMs = getStartTimeMs(plan);
+  return startTimeMs === null ? null : format(startTimeMs, 'EEEE d MMMM yyyy');
 }
 
 /** "14:05" on the start's day, "Sun 02:10" on another, and "14 Sep 02:10" once weekdays repeat. */

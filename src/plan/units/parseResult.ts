@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { collapseWhitespace } from '../text';
+
 /** `message` is user-facing text that names the cause of the failure. */
 export type ParseResult =
   | { readonly isValid: true; readonly value: number }
@@ -21,7 +23,7 @@ export function scaleResult(result: ParseResult, factor: number): ParseResult {
 
 /** Folds case, full-width characters and every kind of whitespace. */
 export function normalizeText(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(text.normalize('NFKC').toLowerCase());
 }
 
 /** The schema of a required text field whose output is the number that `parse` returns. */

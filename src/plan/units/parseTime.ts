@@ -1,7 +1,7 @@
 import { i18n } from '@/src/i18n';
 
 import type { UnitSystem } from '../settings';
-import { DISPLAY_UNITS, METERS_PER_UNIT, SECONDS_PER_UNIT } from './conversion';
+import { METERS_PER_UNIT, SECONDS_PER_UNIT } from './conversion';
 import { parseDistance } from './parse';
 import { acceptValue, normalizeText, type ParseResult, rejectText } from './parseResult';
 
@@ -78,10 +78,15 @@ export function parseDuration(text: string, leadingUnit: LeadingUnit): ParseResu
   return rejectAmbiguousDecimal(text) ?? acceptValue(durationS);
 }
 
+/** Seconds from the text of a field whose unit is minutes. */
+export function parseMinutes(text: string): ParseResult {
+  return parseDuration(text, 'min');
+}
+
 /** Like `parseDuration`, with hours as the leading unit unless that exceeds `maxPlausibleS`. */
 export function parsePlausibleDuration(text: string, maxPlausibleS: number): ParseResult {
   const result = parseDuration(text, 'h');
-  return result.isValid && result.value > maxPlausibleS ? parseDuration(text, 'min') : result;
+  return result.isValid && result.value > maxPlausibleS ? parseMinutes(text) : result;
 }
 
 /** Seconds per kilometer from "5:30", "5'30" or "8:50 min/mi". The default is per km or per mile. */

@@ -2,15 +2,11 @@ import { i18n } from '@/src/i18n';
 import type { Waypoint } from '@/src/route/route';
 
 import { type CueContent, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../cue';
-import { truncateText } from '../text';
+import { collapseWhitespace, truncateText } from '../text';
 
 const ELLIPSIS = '…';
 /** Route planners commonly write HTML into `<desc>`. */
 const HTML_TAG_PATTERN = /<\/?[a-z][^<>]*>/gi;
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 /** Splits `text` so that `head` fits `maxLength`, between words unless that loses over half of it. */
 function splitText(text: string, maxLength: number): { head: string; tail: string } {

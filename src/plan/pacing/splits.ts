@@ -1,0 +1,40 @@
+import { getElevationChange } from '@/src/route/elevation';
+import type { Route } from '@/src/route/route';
+
+import type { UnitSystem } from '../settings';
+import type { Schedule } from './schedule';
+import { DISPLAY_UNITS, METERS_PER_UNIT } from '../units/conversion';
+
+/** In kilometers or miles. */
+const SPLIT_LENGTHS = [1, 2, 5, 10, 20, 50, 100, 200];
+const MAX_SPLIT_COUNT = 12;
+
+export interface Split {
+  readonly toM: number;
+  readonly ascentM: number;
+  /** Average while moving. */
+  readonly speedMps: number;
+  /** Planned time from the start to `toM`, including stops. */
+  readonly elapsedS: number;
+}
+
+/** Splits of a round length. The last one ends at the finish, and absorbs a short remainder. */
+export function listSplits(schedule: Schedule, route: Route, units: UnitSystem): Split[] {
+  const minLengthM = route.distanceM / MAX_SPLIT_COUNT;
+  const lengthM =
+    SPLIT_LENGTHS.map((length) => length * METERS_PER_UNIT[DISPLAY_UNITS[units].distance]).find(
+      (candidateM) => candidateM >= minLengthM,
+    ) ?? minLengthM;
+  const splitCount = Math.max(1, Math.round(route.distanceM / lengthM));
+
+  return Array.from({ length: splitCount }, (_, index) => {
+    const fromM = index * lengthM;
+    const toM = index === splitCount - 1 ? route.distanceM : fromM + lengthM;
+    return {
+      toM,
+      ascentM: getElevationChange(route, fromM, toM).ascentM,
+      speedMps: (toM - fromM) / schedule.getMovingTimeBetween(fromM, toM),
+      elapsedS: schedule.getElapsedAt(toM),
+    };
+  });
+}

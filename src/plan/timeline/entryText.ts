@@ -1,0 +1,45 @@
+import { i18n } from '@/src/i18n';
+
+import type { TimelineEntry } from './timeline';
+import { summarizeAction } from '../delivery/actionText';
+import { getPlannedStopS } from '../pacing/schedule';
+import type { Formatter } from '../units/format';
+
+interface EntryText {
+  /** "Aid station · Water, food · 5 min stop". */
+  readonly summary: string;
+  readonly cutoff: { readonly text: string; readonly isMissed: boolean } | null;
+  /** Everything that the row shows besides its title and distance, for a screen reader. */
+  readonly spokenDescription: string;
+}
+
+function describeCutoffMargin(marginS: number, { formatDuration }: Formatter) {
+  const isMissed = marginS < 0;
+  const duration = formatDuration(Math.abs(marginS));
+  return {
+    text: i18n.t(isMissed ? 'timeline.cutoffMissed' : 'timeline.cutoffMade', { duration }),
+    isMissed,
+  };
+}
+
+export function describeEntry(entry: TimelineEntry, formatter: Formatter): EntryText {
+  const { cue, elapsedS, timeOfDay, cutoffMarginS } = entry;
+  const stopS = getPlannedStopS(cue);
+  const summaryParts = [
+    i18n.t(`common.cueKind.${cue.kind}`),
+    summarizeAction(cue, formatter),
+    stopS > 0 && i18n.t('timeline.stop', { duration: formatter.formatDuration(stopS) }),
+  ];
+  const cutoff = cutoffMarginS === null ? null : describeCutoffMargin(cutoffMarginS, formatter);
+  const elapsed =
+    elapsedS !== null &&
+    i18n.t('timeline.elapsed', { duration: formatter.formatDuration(elapsedS) });
+
+  return {
+    summary: summaryParts.filter(Boolean).join(' · '),
+    cutoff,
+    spokenDescription: [...summaryParts, elapsed, timeOfDay, cutoff?.text]
+      .filter(Boolean)
+      .join(', '),
+  };
+}

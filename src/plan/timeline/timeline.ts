@@ -1,0 +1,74 @@
+import { type ElevationChange, getElevationChange } from '@/src/route/elevation';
+import type { Route } from '@/src/route/route';
+
+import type { Cue, CueKind } from '../cue';
+import { getCutoff, resolveCutoffS } from '../cutoffs';
+import { createSchedule } from '../pacing/schedule';
+import { formatPlannedTimeOfDay } from '../pacing/startTime';
+import type { Plan } from '../plan';
+
+export interface TimelinePoint {
+  readonly distanceM: number;
+  /** Planned arrival. Null without a goal time. */
+  readonly elapsedS: number | null;
+  readonly timeOfDay: string | null;
+}
+
+export interface TimelineLeg extends ElevationChange {
+  readonly distanceM: number;
+  /** Null without a goal time. */
+  readonly movingTimeS: number | null;
+}
+
+interface TimelineArrival extends TimelinePoint {
+  /** From the previous listed cue, or from the start. */
+  readonly leg: TimelineLeg;
+}
+
+export interface TimelineEntry extends TimelineArrival {
+  readonly cue: Cue;
+  /** Negative if the planned arrival misses the cue's cutoff. Null if either is unknown. */
+  readonly cutoffMarginS: number | null;
+}
+
+interface Timeline {
+  readonly start: TimelinePoint;
+  readonly entries: readonly TimelineEntry[];
+  readonly finish: TimelineArrival;
+}
+
+function getCutoffMarginS(plan: Plan, cue: Cue, elapsedS: number | null): number | null {
+  const cutoff = getCutoff(cue);
+  const cutoffS = cutoff && resolveCutoffS(cutoff, plan);
+  return cutoffS === null || elapsedS === null ? null : cutoffS - elapsedS;
+}
+
+/** With `kindFilter`, legs span the cues that it hides: aid station to aid station, for example. */
+export function buildTimeline(plan: Plan, route: Route, kindFilter: CueKind | null): Timeline {
+  const schedule = createSchedule(plan, route);
+  const cues = plan.cues.filter(({ kind }) => kindFilter === null || kind === kindFilter);
+
+  function createArrival(previousCue: Cue | undefined, toM: number): TimelineArrival {
+    const fromM = previousCue?.distanceFromStartM ?? 0;
+    const elapsedS = schedule && schedule.getElapsedAt(toM);
+    return {
+      distanceM: toM,
+      elapsedS,
+      timeOfDay: elapsedS === null ? null : formatPlannedTimeOfDay(plan, elapsedS),
+      leg: {
+        ...getElevationChange(route, fromM, toM),
+        distanceM: toM - fromM,
+        movingTimeS: schedule && schedule.getMovingTimeBetween(fromM, toM),
+      },
+    };
+  }
+
+  return {
+    start: { distanceM: 0, elapsedS: null, timeOfDay: formatPlannedTimeOfDay(plan, 0) },
+    entries: cues.map((cue, index) => {
+      const arrival = createArrival(cues[index - 1], cue.distanceFromStartM);
+      return { ...arrival, cue, cutoffMarginS: getCutoffMarginS(plan, cue, arrival.elapsedS) };
+    }),
+    finish: createArrival(cues.at(-1), route.distanceM),
+  };
+}
