@@ -1,11 +1,85 @@
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
 
-// SCAFFOLD
-export function ClimbsScreen() {
+import type { RootNavigation, ScreenProps } from '@/app/navigation/routes';
+import { ClimbCard } from '@/components/climbs/ClimbCard';
+import { ClimbsOverview } from '@/components/climbs/ClimbsOverview';
+import { NoClimbs } from '@/components/climbs/NoClimbs';
+import { type LoadedPlan, PlanLoader } from '@/components/plan/PlanLoader';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { layout } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/Screen';
+import { useSettings } from '@/hooks/useSettings';
+import { type ClimbCueSuggestion, findCueAt, suggestClimbCues } from '@/src/plan/climbCues';
+import { createSchedule } from '@/src/plan/pacing/schedule';
+import type { Plan } from '@/src/plan/plan';
+import { findClimbs } from '@/src/route/climbs';
+
+export function ClimbsScreen({ route: { params } }: ScreenProps<'Climbs'>) {
+  const { t } = useTranslation();
   return (
-    <Screen>
-      <Header title="Climbs" />
-    </Screen>
+    <PlanLoader planId={params.planId}>
+      {({ plan, route }) => (
+        <Screen>
+          <Header title={t('climbs.title')} subtitle={plan.name} />
+          {findClimbs(route).length > 0 ? (
+            <ClimbList plan={plan} route={route} />
+          ) : (
+            <NoClimbs route={route} />
+          )}
+        </Screen>
+      )}
+    </PlanLoader>
+  );
+}
+
+function ClimbList({ plan, route }: Pick<LoadedPlan, 'plan' | 'route'>) {
+  const { t } = useTranslation();
+  const { defaultRadiusM } = useSettings();
+  const climbs = findClimbs(route);
+  const schedule = createSchedule(plan, route);
+
+  return (
+    <FlashList
+      data={climbs}
+      keyExtractor={({ fromM }) => String(fromM)}
+      contentContainerStyle={layout.listContent}
+      ListHeaderComponent={<ClimbsOverview route={route} cues={plan.cues} climbs={climbs} />}
+      renderItem={({ item, index }) => (
+        <ClimbCard
+          name={t('climbs.name', { number: index + 1 })}
+          climb={item}
+          route={route}
+          schedule={schedule}
+        >
+          {suggestClimbCues(climbs, index, defaultRadiusM).map((suggestion) => (
+            <ClimbCueButton key={suggestion.placement} plan={plan} {...suggestion} />
+          ))}
+        </ClimbCard>
+      )}
+    />
+  );
+}
+
+function ClimbCueButton({
+  plan,
+  placement,
+  distanceM,
+  content,
+}: ClimbCueSuggestion & { plan: Plan }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const cue = findCueAt(plan.cues, distanceM);
+  const target = cue ? { cueId: cue.id } : { distancesM: [distanceM], initialContent: content };
+
+  return (
+    <Button
+      label={t(`climbs.${cue ? 'editCue' : 'addCue'}.${placement}`)}
+      icon={cue ? 'checkmark-circle' : 'add'}
+      onPress={() => navigation.navigate('CueEditor', { planId: plan.id, ...target })}
+      style={layout.fill}
+    />
   );
 }

@@ -1,11 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { RootNavigation, ScreenProps } from '@/app/navigation/routes';
+import { CuePreviewProfile } from '@/components/plan/CuePreviewProfile';
+import { type LoadedPlan, PlanLoader } from '@/components/plan/PlanLoader';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Footer } from '@/components/ui/Footer';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
+import { WaypointChecklist } from '@/components/waypoints/WaypointChecklist';
+import { useEditPlan } from '@/hooks/usePlans';
+import { useSettings } from '@/hooks/useSettings';
+import { useWaypointSelection } from '@/hooks/useWaypointSelection';
+import { createDefaultContent } from '@/src/plan/cueDefaults';
+import { upsertCues } from '@/src/plan/cueEdits';
+import { suggestCueDistanceM } from '@/src/plan/timeline/suggestedDistance';
+import { showToast } from '@/src/store/toastStore';
 
-// SCAFFOLD
-export function WaypointsScreen() {
+export function WaypointsScreen({ route: { params } }: ScreenProps<'Waypoints'>) {
+  const { t } = useTranslation();
   return (
-    <Screen>
-      <Header title="Waypoints" />
-    </Screen>
+    <PlanLoader planId={params.planId}>
+      {(loadedPlan) => (
+        <Screen>
+          <Header title={t('waypoints.title')} subtitle={loadedPlan.plan.name} />
+          {loadedPlan.waypoints.length > 0 ? (
+            <WaypointPicker {...loadedPlan} />
+          ) : (
+            <NoWaypoints {...loadedPlan} />
+          )}
+        </Screen>
+      )}
+    </PlanLoader>
+  );
+}
+
+function WaypointPicker({ plan, route, waypoints }: LoadedPlan) {
+  const { t } = useTranslation();
+  const selection = useWaypointSelection(route, waypoints, plan.cues);
+  const { mutate, isPending, isSuccess } = useEditPlan(plan.id);
+  const count = selection.selectedCount;
+
+  function addCues() {
+    const cues = selection.createCues();
+    mutate((latestPlan) => upsertCues(latestPlan, cues), {
+      onSuccess: () => showToast('success', t('timeline.addedCues', { count })),
+    });
+  }
+
+  return (
+    <>
+      <WaypointChecklist
+        selection={selection}
+        header={
+          <Card>
+            <CuePreviewProfile
+              route={route}
+              existingCues={plan.cues}
+              newCues={selection.selectedCandidates}
+            />
+          </Card>
+        }
+      />
+      <Footer>
+        <Button
+          variant="filled"
+          label={t('timeline.addCues', { count })}
+          isDisabled={count === 0}
+          isBusy={isPending || isSuccess}
+          onPress={addCues}
+        />
+      </Footer>
+      <UnsavedChangesGuard hasUnsavedChanges={selection.isDirty} isSaved={isSuccess} />
+    </>
+  );
+}
+
+function NoWaypoints({ plan }: LoadedPlan) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const { defaultRadiusM, units } = useSettings();
+
+  const addAidStation = () =>
+    navigation.replace('CueEditor', {
+      planId: plan.id,
+      distancesM: [suggestCueDistanceM(plan, units)],
+      initialContent: createDefaultContent('aid_station', defaultRadiusM),
+    });
+
+  return (
+    <ScrollContent>
+      <EmptyState
+        icon="location"
+        title={t('waypoints.empty.title')}
+        message={t('waypoints.empty.message')}
+      >
+        <Button
+          variant="filled"
+          icon="add"
+          label={t('waypoints.empty.action')}
+          onPress={addAidStation}
+        />
+      </EmptyState>
+    </ScrollContent>
   );
 }

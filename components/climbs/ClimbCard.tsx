@@ -28,7 +28,10 @@ export function ClimbCard({ name, climb, route, schedule, children }: ClimbCardP
   const { formatDistance, formatDuration, formatLength } = useFormatter();
   const top = t('climbs.top', { elevation: formatLength(climb.topElevationM) });
   const duration =
-    schedule && t('climbs.duration', { duration: formatDuration(schedule.getMovingTimeBetween(climb.fromM, climb.toM)) });
+    schedule &&
+    t('climbs.duration', {
+      duration: formatDuration(schedule.getMovingTimeBetween(climb.fromM, climb.toM)),
+    });
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>

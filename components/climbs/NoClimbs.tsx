@@ -12,11 +12,18 @@ export function NoClimbs({ route }: { route: Route }) {
   const { t } = useTranslation();
   const { formatLength } = useFormatter();
   const reason = hasElevation(route) ? 'none' : 'noElevation';
-  const thresholds = { gain: formatLength(MIN_CLIMB_GAIN_M), grade: formatNumber(MIN_CLIMB_GRADE * 100) };
+  const thresholds = {
+    gain: formatLength(MIN_CLIMB_GAIN_M),
+    grade: formatNumber(MIN_CLIMB_GRADE * 100),
+  };
 
   return (
     <ScrollContent>
-      <EmptyState icon="trending-up" title={t(`climbs.${reason}.title`)} message={t(`climbs.${reason}.message`, thresholds)} />
+      <EmptyState
+        icon="trending-up"
+        title={t(`climbs.${reason}.title`)}
+        message={t(`climbs.${reason}.message`, thresholds)}
+      />
     </ScrollContent>
   );
 }

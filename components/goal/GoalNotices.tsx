@@ -22,11 +22,15 @@ export function GoalNotices({ plan, draftPlan, route }: GoalNoticesProps) {
 
   return (
     <>
-      {cutoffCount > 0 && <Notice tone="warning" message={t('goal.unusableCutoffs', { count: cutoffCount })} />}
+      {cutoffCount > 0 && (
+        <Notice tone="warning" message={t('goal.unusableCutoffs', { count: cutoffCount })} />
+      )}
       {listRetimableSeries(plan, draftPlan, route).map(({ id, template, interval }) => (
         <Notice
           key={id}
-          message={t('goal.retimedSeries', { rule: describeRule(template.title, interval, formatter) })}
+          message={t('goal.retimedSeries', {
+            rule: describeRule(template.title, interval, formatter),
+          })}
         />
       ))}
     </>

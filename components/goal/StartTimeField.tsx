@@ -26,8 +26,18 @@ export function StartTimeField({ control }: { control: GoalFormControl }) {
       />
       {startDate && (
         <Row style={styles.pickers}>
-          <DateTimePicker label={t('goal.startDate')} mode="date" value={startDate} onChange={setStartDate} />
-          <DateTimePicker label={t('goal.startTime')} mode="time" value={startDate} onChange={setStartDate} />
+          <DateTimePicker
+            label={t('goal.startDate')}
+            mode="date"
+            value={startDate}
+            onChange={setStartDate}
+          />
+          <DateTimePicker
+            label={t('goal.startTime')}
+            mode="time"
+            value={startDate}
+            onChange={setStartDate}
+          />
         </Row>
       )}
     </>

@@ -26,7 +26,9 @@ export function StopField({ control, plan }: { control: GoalFormControl; plan: P
       keyboardType="numbers-and-punctuation"
       returnKeyType="done"
       parse={parseMinutes}
-      formatValue={(stopS) => t('goal.stopReading', { count, stop: formatExactDuration(stopS, formatter) })}
+      formatValue={(stopS) =>
+        t('goal.stopReading', { count, stop: formatExactDuration(stopS, formatter) })
+      }
     />
   );
 }

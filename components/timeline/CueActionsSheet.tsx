@@ -35,7 +35,11 @@ export function CueActionsSheet({ cue, isPlanFull, actions, onClose }: CueAction
     <Sheet title={cue.title} onClose={onClose}>
       <ScrollContent>
         <View>
-          <ListRow label={t('timeline.edit')} icon="create" onPress={() => closeAndRun(actions.editCue, cue)} />
+          <ListRow
+            label={t('timeline.edit')}
+            icon="create"
+            onPress={() => closeAndRun(actions.editCue, cue)}
+          />
           <ListRow
             label={t('timeline.duplicate')}
             description={isPlanFull ? t('timeline.planFull', { max: MAX_CUE_COUNT }) : undefined}
@@ -43,12 +47,26 @@ export function CueActionsSheet({ cue, isPlanFull, actions, onClose }: CueAction
             isDisabled={isPlanFull}
             onPress={() => closeAndRun(actions.duplicateCue, cue)}
           />
-          <ListRow label={t('common.delete')} icon="trash" isDestructive onPress={() => closeAndRun(actions.deleteCue, cue)} />
+          <ListRow
+            label={t('common.delete')}
+            icon="trash"
+            isDestructive
+            onPress={() => closeAndRun(actions.deleteCue, cue)}
+          />
         </View>
         {seriesId !== null && (
           <View>
-            <ListRow label={t('series.editTitle')} icon="repeat" onPress={() => closeAndRun(actions.editSeries, seriesId)} />
-            <ListRow label={t('series.delete')} icon="trash" isDestructive onPress={() => closeAndRun(actions.deleteSeries, seriesId)} />
+            <ListRow
+              label={t('series.editTitle')}
+              icon="repeat"
+              onPress={() => closeAndRun(actions.editSeries, seriesId)}
+            />
+            <ListRow
+              label={t('series.delete')}
+              icon="trash"
+              isDestructive
+              onPress={() => closeAndRun(actions.deleteSeries, seriesId)}
+            />
           </View>
         )}
       </ScrollContent>

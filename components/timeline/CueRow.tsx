@@ -38,7 +38,12 @@ export function CueRow({ entry, onPress, onDelete, onOpenActions }: CueRowProps)
           onPress={onPress}
           onDelete={onDelete}
         >
-          <TimelineRow point={entry} title={title} icon={cueKindIcons[kind]} color={cueKindColors[kind]}>
+          <TimelineRow
+            point={entry}
+            title={title}
+            icon={cueKindIcons[kind]}
+            color={cueKindColors[kind]}
+          >
             <Text variant="caption" color={colors.muted} numberOfLines={2}>
               {summary}
             </Text>

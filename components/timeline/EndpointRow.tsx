@@ -19,7 +19,13 @@ export function EndpointRow({ type, point, description }: EndpointRowProps) {
   const isFinish = type === 'finish';
   return (
     <View accessible style={styles.row}>
-      <TimelineRow point={point} title={t(`timeline.${type}`)} icon={isFinish ? 'flag' : 'play'} color={colors.text} isLast={isFinish}>
+      <TimelineRow
+        point={point}
+        title={t(`timeline.${type}`)}
+        icon={isFinish ? 'flag' : 'play'}
+        color={colors.text}
+        isLast={isFinish}
+      >
         {!!description && (
           <Text variant="caption" color={colors.muted}>
             {description}

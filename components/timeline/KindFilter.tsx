@@ -17,8 +17,17 @@ export function KindFilter({ cues, value, onChange }: KindFilterProps) {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('timeline.filter')} style={styles.filter}>
-      <CueKindCountChips role="radio" itemKinds={cues.map(({ kind }) => kind)} isSelected={(kind) => kind === value} onPress={onChange}>
-        <Chip label={t('timeline.all', { count: cues.length })} isSelected={value === null} onPress={() => onChange(null)} />
+      <CueKindCountChips
+        role="radio"
+        itemKinds={cues.map(({ kind }) => kind)}
+        isSelected={(kind) => kind === value}
+        onPress={onChange}
+      >
+        <Chip
+          label={t('timeline.all', { count: cues.length })}
+          isSelected={value === null}
+          onPress={() => onChange(null)}
+        />
       </CueKindCountChips>
     </View>
   );

@@ -25,7 +25,12 @@ export function LegRow({ leg }: { leg: TimelineLeg }) {
   ];
 
   return (
-    <View accessible role="group" aria-label={spokenParts.filter(Boolean).join(', ')} style={styles.row}>
+    <View
+      accessible
+      role="group"
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      style={styles.row}
+    >
       <View>
         <Rail />
       </View>

@@ -17,7 +17,13 @@ interface PlanningToolsProps extends LoadedPlan {
   onOpenTool: (tool: PlanningTool) => void;
 }
 
-export function PlanningTools({ plan, route, waypoints, onAddCue, onOpenTool }: PlanningToolsProps) {
+export function PlanningTools({
+  plan,
+  route,
+  waypoints,
+  onAddCue,
+  onOpenTool,
+}: PlanningToolsProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const goalTime = plan.goalTimeS === null ? null : formatExactDuration(plan.goalTimeS, formatter);
@@ -31,7 +37,12 @@ export function PlanningTools({ plan, route, waypoints, onAddCue, onOpenTool }: 
 
   return (
     <View style={styles.grid}>
-      <ToolTile label={t('timeline.tool.cue')} description={t('timeline.tool.cueHint')} icon="add-circle" onPress={onAddCue} />
+      <ToolTile
+        label={t('timeline.tool.cue')}
+        description={t('timeline.tool.cueHint')}
+        icon="add-circle"
+        onPress={onAddCue}
+      />
       {tools.map(([tool, icon, description]) => (
         <ToolTile
           key={tool}

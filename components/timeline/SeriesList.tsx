@@ -17,7 +17,8 @@ export function SeriesList({ plan, onEdit }: SeriesListProps) {
   const formatter = useFormatter();
   if (plan.series.length === 0) return null;
 
-  const listDistances = (seriesId: string) => listSeriesCues(plan, seriesId).map((cue) => cue.distanceFromStartM);
+  const listDistances = (seriesId: string) =>
+    listSeriesCues(plan, seriesId).map((cue) => cue.distanceFromStartM);
 
   return (
     <Section title={t('timeline.series')}>

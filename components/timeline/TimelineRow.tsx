@@ -24,7 +24,14 @@ interface TimelineRowProps {
   children?: ReactNode;
 }
 
-export function TimelineRow({ point, title, icon, color, isLast = false, children }: TimelineRowProps) {
+export function TimelineRow({
+  point,
+  title,
+  icon,
+  color,
+  isLast = false,
+  children,
+}: TimelineRowProps) {
   const { formatDistance } = useFormatter();
   const { distanceM, elapsedS, timeOfDay } = point;
 
@@ -40,7 +47,9 @@ export function TimelineRow({ point, title, icon, color, isLast = false, childre
       </View>
       <View style={[styles.text, styles.figures]}>
         <Text variant="figure">{formatDistance(distanceM)}</Text>
-        {elapsedS !== null && <IconFigure icon="stopwatch-outline" value={formatHoursMinutes(elapsedS)} />}
+        {elapsedS !== null && (
+          <IconFigure icon="stopwatch-outline" value={formatHoursMinutes(elapsedS)} />
+        )}
         {timeOfDay !== null && <IconFigure icon="time-outline" value={timeOfDay} />}
       </View>
     </View>
@@ -49,7 +58,16 @@ export function TimelineRow({ point, title, icon, color, isLast = false, childre
 
 const styles = StyleSheet.create({
   // Opaque, since a swipe slides the row over its Delete button.
-  row: { flexDirection: 'row', gap: timelineMetrics.gap, minHeight: sizes.touchTarget, backgroundColor: colors.background },
-  text: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: timelineMetrics.avatarSize },
+  row: {
+    flexDirection: 'row',
+    gap: timelineMetrics.gap,
+    minHeight: sizes.touchTarget,
+    backgroundColor: colors.background,
+  },
+  text: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: timelineMetrics.avatarSize,
+  },
   figures: { alignItems: 'flex-end' },
 });
