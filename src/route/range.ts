@@ -58,3 +58,12 @@ export function zoomRange(
 export function createCenteredRange(centerM: number, spanM: number, maxM: number): DistanceRange {
   return shiftRange({ fromM: 0, toM: spanM }, centerM - spanM / 2, maxM);
 }
+
+/** What is left of `range` between `holes`, which are disjoint, ascending and inside it. */
+export function subtractRanges(
+  range: DistanceRange,
+  holes: readonly DistanceRange[],
+): DistanceRange[] {
+  const startsM = [range.fromM, ...holes.map((hole) => hole.toM)];
+  return startsM.map((fromM, index) => ({ fromM, toM: holes.at(index)?.fromM ?? range.toM }));
+}

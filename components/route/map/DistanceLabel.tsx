@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { colors, radii } from '@/src/theme';
+import { colors } from '@/src/theme';
 
+/** Square and filled, so that it is not mistaken for the count of a group of pins. */
 export function DistanceLabel({ text }: { text: string }) {
   return (
     <View aria-hidden style={styles.label}>
@@ -17,11 +18,11 @@ const styles = StyleSheet.create({
   label: {
     minWidth: 18,
     paddingHorizontal: 3,
-    backgroundColor: colors.background,
-    borderColor: colors.accent,
-    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    borderColor: colors.background,
+    borderRadius: 5,
     borderWidth: 1,
     pointerEvents: 'none',
   },
-  text: { fontSize: 10, fontWeight: '700' },
+  text: { color: colors.onAccent, fontSize: 10, lineHeight: 14, fontWeight: '700' },
 });

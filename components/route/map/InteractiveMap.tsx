@@ -20,7 +20,7 @@ const OVERSCAN_PX = 200;
 
 export function InteractiveMap({
   route,
-  focusRange,
+  focusRange = getFullRange(route),
   cursor,
   draggablePin,
   onTap,
@@ -29,12 +29,12 @@ export function InteractiveMap({
 }: RouteMapProps & { size: Size }) {
   const { viewport, gesture, fitRoute, zoomAround } = useMapCamera(
     route,
-    focusRange ?? getFullRange(route),
+    focusRange,
     size,
     MAP_CONTROLS_INSET,
   );
   const { drawn, live } = viewport;
-  const scene = { route, viewport, size };
+  const scene = { route, focusRange, viewport, size };
 
   const tap = Gesture.Tap()
     .runOnJS(true)

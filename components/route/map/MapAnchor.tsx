@@ -9,17 +9,19 @@ import { anchorStyles } from '../pins/anchorStyles';
 interface MapAnchorProps {
   scene: Scene;
   distanceM: number;
+  /** To the right, in pixels. */
+  offsetPx?: number;
   children: ReactNode;
 }
 
 /** Keeps its child centered on the line at `distanceM`, at its own size, while the map moves. */
-export function MapAnchor({ scene, distanceM, children }: MapAnchorProps) {
+export function MapAnchor({ scene, distanceM, offsetPx = 0, children }: MapAnchorProps) {
   const { route, size } = scene;
   const { live } = scene.viewport;
   const point = getPlanePoint(route, distanceM);
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y } = toScreenPoint(live.get(), size, point);
-    return { transform: [{ translateX: x }, { translateY: y }] };
+    return { transform: [{ translateX: x + offsetPx }, { translateY: y }] };
   });
   return <Animated.View style={[anchorStyles.anchor, animatedStyle]}>{children}</Animated.View>;
 }

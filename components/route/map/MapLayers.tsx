@@ -21,20 +21,22 @@ interface MapLayersProps extends Pick<RouteMapProps, 'cues' | 'positionM' | 'onC
 /** Everything that is rendered for one camera: the line, its marks, the flags and the pins. */
 export function MapLayers({ scene, overscanPx, cues, positionM, onCuesPress }: MapLayersProps) {
   const { distanceUnitM } = useDisplayUnits();
-  const { route, size } = scene;
+  const { route, focusRange, size } = scene;
   const camera = scene.viewport.drawn;
   const canvasSize = { width: size.width + 2 * overscanPx, height: size.height + 2 * overscanPx };
   const canvasBounds = getVisibleBounds(camera, canvasSize);
   const visibleBounds = getVisibleBounds(camera, size);
 
-  const flags = listFlags(route, camera.metersPerPixel);
   const groups = groupMapPins(route, cues, camera.metersPerPixel).filter(({ point }) =>
     isInBounds(canvasBounds, point),
   );
-  const { labels, arrows } = placeMapMarks(route, camera, canvasSize, distanceUnitM, [
-    ...flags.map((flag) => getPlanePoint(route, flag.distanceM)),
-    ...groups.map((group) => group.point),
-  ]);
+  const pinPoints = groups.map((group) => group.point);
+  const flags = listFlags(route, camera.metersPerPixel, pinPoints);
+  const { labels, arrows } = placeMapMarks(route, camera, canvasSize, {
+    unitM: distanceUnitM,
+    focusRange,
+    obstacles: [...pinPoints, ...flags.map((flag) => getPlanePoint(route, flag.distanceM))],
+  });
 
   return (
     <>
@@ -44,8 +46,8 @@ export function MapLayers({ scene, overscanPx, cues, positionM, onCuesPress }: M
           <DistanceLabel text={text} />
         </MapAnchor>
       ))}
-      {flags.map(({ type, distanceM }) => (
-        <MapAnchor key={type} scene={scene} distanceM={distanceM}>
+      {flags.map(({ type, distanceM, offsetPx }) => (
+        <MapAnchor key={type} offsetPx={offsetPx} scene={scene} distanceM={distanceM}>
           <Flag type={type} />
         </MapAnchor>
       ))}

@@ -11,14 +11,14 @@ export function StaticMap({
   route,
   cues,
   positionM,
-  focusRange,
+  focusRange = getFullRange(route),
   size,
 }: RouteMapProps & { size: Size }) {
-  const viewport = useViewport(fitCamera(route, focusRange ?? getFullRange(route), size, 0));
+  const viewport = useViewport(fitCamera(route, focusRange, size, 0));
   return (
     <>
       <MapLayers
-        scene={{ route, viewport, size }}
+        scene={{ route, focusRange, viewport, size }}
         overscanPx={0}
         cues={cues}
         positionM={positionM}

@@ -2,6 +2,7 @@ import type { Viewport } from '@/hooks/useViewport';
 import { type Camera, getPlanePoint } from '@/src/route/display/camera';
 import type { Size } from '@/src/route/display/path';
 import { groupPins } from '@/src/route/display/pinGroups';
+import type { DistanceRange } from '@/src/route/range';
 import type { Route } from '@/src/route/route';
 import type { PinnedCue } from '@/src/services/routeMap';
 
@@ -13,6 +14,7 @@ export const ROUTE_LINE_WIDTH = 4;
 /** What every layer of the SVG map is drawn from. */
 export interface Scene {
   readonly route: Route;
+  readonly focusRange: DistanceRange;
   readonly viewport: Viewport<Camera>;
   readonly size: Size;
 }

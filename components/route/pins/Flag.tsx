@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { RouteFlag } from '@/src/route/display/flags';
 import { colors, radii } from '@/src/theme';
 
+export const FLAG_SIZE = 28;
 const OUTLINE_PATH = 'M2 13.5V2h10.5v7H2';
 const SOLID_PATH = 'M2 2h10.5v7H2z';
 const CHECKERED_PATH = 'M2 2h3.5v3.5H2zM9 2h3.5v3.5H9zM5.5 5.5H9V9H5.5z';
@@ -24,8 +25,8 @@ export function Flag({ type }: Pick<RouteFlag, 'type'>) {
 
 const styles = StyleSheet.create({
   flag: {
-    width: 28,
-    height: 28,
+    width: FLAG_SIZE,
+    height: FLAG_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.text,

@@ -56,10 +56,12 @@ export function PlanFigures({ plan, route, onFuelPress }: PlanFiguresProps) {
         onPress={onFuelPress}
         style={styles.link}
       >
-        <Text variant="caption" color={colors.accent}>
-          {t('route.figures.carbohydrate')}
-          <Icon name="chevron-forward" size={11} color={colors.accent} />
-        </Text>
+        <Row style={styles.linkLabel}>
+          <Text variant="caption" color={colors.accent}>
+            {t('route.figures.carbohydrate')}
+          </Text>
+          <Icon name="chevron-forward" size={12} color={colors.accent} />
+        </Row>
         <Text variant="figure">{carbohydrate}</Text>
       </Touchable>
     </Row>
@@ -68,5 +70,6 @@ export function PlanFigures({ plan, route, onFuelPress }: PlanFiguresProps) {
 
 const styles = StyleSheet.create({
   figures: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  linkLabel: { gap: 0 },
   link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -6,7 +6,7 @@ import { useDisplayUnits } from '@/hooks/useDisplayUnits';
 import { formatNumber } from '@/src/plan/units/format';
 import { getProfileY } from '@/src/route/display/profile';
 import { listTicks } from '@/src/route/display/ticks';
-import { applyOpacity, colors } from '@/src/theme';
+import { applyOpacity, colors, spacing } from '@/src/theme';
 
 import { AXIS_HEIGHT, PIN_LANE_HEIGHT, type Plot } from './plot';
 import { ProfileAnchor } from './ProfileAnchor';
@@ -56,7 +56,7 @@ export function ProfileAxes({ plot }: { plot: Plot }) {
         </ProfileAnchor>
       ))}
       {!elevationRange && (
-        <Text allowFontScaling={false} isCentered style={styles.label}>
+        <Text allowFontScaling={false} style={[styles.label, styles.notice]}>
           {t('route.profile.noElevation')}
         </Text>
       )}
@@ -92,4 +92,5 @@ const styles = StyleSheet.create({
     textAlign: 'right',
   },
   distanceLabel: { width: LABEL_WIDTH },
+  notice: { margin: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { buildProfilePaths } from '@/src/route/display/profile';
-import { type DistanceRange, getRangeFraction } from '@/src/route/range';
+import { type DistanceRange, getRangeFraction, subtractRanges } from '@/src/route/range';
 import { colors } from '@/src/theme';
 
 import type { Plot } from './plot';
@@ -11,7 +11,7 @@ const DONE_OPACITY = 0.35;
 const TONES = { plain: colors.accent, tinted: colors.warning } as const;
 
 interface ProfileCurveProps {
-  plot: Plot;
+  plot: Pick<Plot, 'route' | 'elevationRange' | 'height'>;
   /** The distances at the edges of the enclosing Svg, which is `width` wide. */
   range: DistanceRange;
   width: number;
@@ -24,6 +24,7 @@ export function ProfileCurve({ plot, range, width, tintedRanges, doneM }: Profil
   const id = useId();
   const { route, elevationRange, height } = plot;
   const { linePath, areaPath } = buildProfilePaths(route, range, elevationRange, { width, height });
+  const plainRanges = subtractRanges({ fromM: doneM, toM: route.distanceM }, tintedRanges);
 
   function buildBandPath({ fromM, toM }: DistanceRange): string {
     const [left, right] = [fromM, toM].map((edgeM) => getRangeFraction(range, edgeM) * width);
@@ -53,16 +54,16 @@ export function ProfileCurve({ plot, range, width, tintedRanges, doneM }: Profil
             <Stop offset={1} stopColor={color} stopOpacity={0.03} />
           </LinearGradient>
         ))}
-        <ClipPath id={`${id}ahead`}>
-          <Path d={buildBandPath({ fromM: doneM, toM: range.toM })} />
+        <ClipPath id={`${id}plainClip`}>
+          <Path d={plainRanges.map(buildBandPath).join('')} />
         </ClipPath>
-        <ClipPath id={`${id}bands`}>
+        <ClipPath id={`${id}tintedClip`}>
           <Path d={tintedRanges.map(buildBandPath).join('')} />
         </ClipPath>
       </Defs>
       {doneM > 0 && <G opacity={DONE_OPACITY}>{renderCurve('plain')}</G>}
-      <G clipPath={`url(#${id}ahead)`}>{renderCurve('plain')}</G>
-      {tintedRanges.length > 0 && <G clipPath={`url(#${id}bands)`}>{renderCurve('tinted')}</G>}
+      <G clipPath={`url(#${id}plainClip)`}>{renderCurve('plain')}</G>
+      {tintedRanges.length > 0 && <G clipPath={`url(#${id}tintedClip)`}>{renderCurve('tinted')}</G>}
     </>
   );
 }

@@ -1,22 +1,39 @@
+import type { Point } from '../plane';
 import type { Route } from '../route';
 import { getPlanePoint } from './camera';
 import { getSeparation } from './path';
 
-const MIN_FLAG_SPACING_PX = 16;
+const MIN_SPACING_PX = 24;
 
 export interface RouteFlag {
   readonly type: 'start' | 'finish' | 'startAndFinish';
   readonly distanceM: number;
+  /** Moves the flag sideways, out from under a pin. */
+  readonly offsetPx: number;
 }
 
-/** The start and the finish, as one flag where two would cover each other. */
-export function listFlags(route: Route, metersPerPixel: number): RouteFlag[] {
-  const separationM = getSeparation(getPlanePoint(route, 0), getPlanePoint(route, route.distanceM));
-  if (separationM < MIN_FLAG_SPACING_PX * metersPerPixel) {
-    return [{ type: 'startAndFinish', distanceM: 0 }];
+/** The start and the finish, as one flag where two would overlap. `pinPoints` are in the route's plane. */
+export function listFlags(
+  route: Route,
+  metersPerPixel: number,
+  pinPoints: readonly Point[],
+): RouteFlag[] {
+  const isOverlapping = (a: Point, b: Point) =>
+    getSeparation(a, b) < MIN_SPACING_PX * metersPerPixel;
+
+  function createFlag(type: RouteFlag['type'], distanceM: number): RouteFlag {
+    const point = getPlanePoint(route, distanceM);
+    const pinPoint = pinPoints.find((candidate) => isOverlapping(candidate, point));
+    if (!pinPoint) return { type, distanceM, offsetPx: 0 };
+    const toPinPx = (pinPoint.x - point.x) / metersPerPixel;
+    return {
+      type,
+      distanceM,
+      offsetPx: toPinPx + (toPinPx > 0 ? -MIN_SPACING_PX : MIN_SPACING_PX),
+    };
   }
-  return [
-    { type: 'start', distanceM: 0 },
-    { type: 'finish', distanceM: route.distanceM },
-  ];
+
+  return isOverlapping(getPlanePoint(route, 0), getPlanePoint(route, route.distanceM))
+    ? [createFlag('startAndFinish', 0)]
+    : [createFlag('start', 0), createFlag('finish', route.distanceM)];
 }

@@ -1,14 +1,15 @@
-import { getHeadingDegrees } from '../passes';
+import { SAME_PATH_WIDTH_M, selectClosestDistance } from '../approaches';
+import { findPassesWithin, getHeadingDegrees } from '../passes';
 import { findRangesInBounds, type Point } from '../plane';
-import type { Route } from '../route';
+import { type DistanceRange, isInRange } from '../range';
+import { getPositionAt, type Route } from '../route';
 import { type Camera, getPlanePoint, getVisibleBounds, isInBounds } from './camera';
 import { getSeparation, type Size } from './path';
 import { getRoundStep, listMultiples } from './ticks';
 
-const MIN_LABEL_INTERVAL_PX = 110;
+const MIN_LABEL_INTERVAL_PX = 70;
 const ARROW_INTERVAL_PX = 36;
-/** On laps the marks of every lap fall on one line, and are thinned out to this spacing. */
-const MIN_SPACING_PX = 56;
+const MIN_SPACING_PX = 44;
 const OBSTACLE_CLEARANCE_PX = 26;
 const HEADING_WINDOW_PX = 10;
 
@@ -23,13 +24,29 @@ export interface MapMarks {
   readonly arrows: readonly (LineMark & { readonly headingDegrees: number })[];
 }
 
-/** Distance labels, in units of `unitM`, and direction arrows, all clear of `obstacles`. */
+interface MarkOptions {
+  /** A kilometer or a mile. */
+  readonly unitM: number;
+  readonly focusRange: DistanceRange;
+  /** Points of the route's plane that the marks stay clear of. */
+  readonly obstacles: readonly Point[];
+}
+
+/** Where passes share a road, only one is marked: the first in `focusRange`, or else the first. */
+function isOnMarkedPass(route: Route, distanceM: number, focusRange: DistanceRange): boolean {
+  const passesM = findPassesWithin(route, getPositionAt(route, distanceM), SAME_PATH_WIDTH_M).map(
+    (pass) => pass.distanceFromStartM,
+  );
+  const markedM = passesM.find((passM) => isInRange(focusRange, passM)) ?? passesM[0];
+  return selectClosestDistance(passesM, distanceM) === markedM;
+}
+
+/** Distance labels and direction arrows for the part of the route that `camera` shows. */
 export function placeMapMarks(
   route: Route,
   camera: Camera,
   size: Size,
-  unitM: number,
-  obstacles: readonly Point[],
+  { unitM, focusRange, obstacles }: MarkOptions,
 ): MapMarks {
   const { metersPerPixel } = camera;
   const bounds = getVisibleBounds(camera, size);
@@ -46,7 +63,8 @@ export function placeMapMarks(
       const isFree =
         isInBounds(bounds, point) &&
         avoidedPoints.every((other) => getGapPx(other) >= OBSTACLE_CLEARANCE_PX) &&
-        marks.every((mark) => getGapPx(mark.point) >= MIN_SPACING_PX);
+        marks.every((mark) => getGapPx(mark.point) >= MIN_SPACING_PX) &&
+        isOnMarkedPass(route, distanceM, focusRange);
       if (isFree) marks.push({ distanceM, point });
     }
     return marks;
