@@ -1,6 +1,7 @@
 import type { Route } from '@/src/route/route';
 
 import { createCue, type Cue, type CueContent } from './cue';
+import { createDefaultContent } from './cueDefaults';
 
 export const MIN_CUE_SPACING_M = 10;
 /** Keeps two cues that are a typed 10 m apart from counting as closer. */
@@ -13,6 +14,27 @@ export type CueTarget = { cueId: string } | { distancesM: number[]; initialConte
 export interface Placement {
   readonly id: string;
   readonly distanceM: number;
+}
+
+/** The values that the cue editor starts from. */
+export interface DraftSource {
+  readonly storedCue: Cue | null;
+  readonly content: CueContent;
+  readonly distancesM: readonly number[];
+}
+
+/** Null if `target` names a cue that is not in `cues`. */
+export function resolveCueTarget(
+  target: CueTarget,
+  cues: readonly Cue[],
+  defaultRadiusM: number,
+): DraftSource | null {
+  if ('distancesM' in target) {
+    const content = target.initialContent ?? createDefaultContent('nutrition', defaultRadiusM);
+    return { storedCue: null, content, distancesM: target.distancesM };
+  }
+  const cue = cues.find(({ id }) => id === target.cueId);
+  return cue ? { storedCue: cue, content: cue, distancesM: [cue.distanceFromStartM] } : null;
 }
 
 export function createPlacedCues(
@@ -38,4 +60,9 @@ export function findCrowdedCue(
         Math.abs(cue.distanceFromStartM - distanceM) < MIN_CUE_SPACING_M - ROUNDING_MARGIN_M,
     ),
   );
+}
+
+/** A copy starts one kilometer or mile (`unitM`) on, or that far back if the finish is nearer. */
+export function getDuplicateDistanceM(route: Route, originalM: number, unitM: number): number {
+  return originalM + unitM <= route.distanceM ? originalM + unitM : Math.max(0, originalM - unitM);
 }
