@@ -1,0 +1,39 @@
+import { getDistanceM } from '@/src/route/geo';
+
+import type { EngineState, TimedCoordinate } from './state';
+
+const MAX_ACCURACY_M = 50;
+/** A bicycle on an alpine descent. Anything faster is a GPS spike or a simulated location. */
+const MAX_SPEED_MPS = 30;
+/** Displacement between consecutive fixes that noise alone can cause. */
+const MAX_JITTER_M = 30;
+
+export interface Fix extends Readonly<TimedCoordinate> {
+  /** Horizontal accuracy. Platforms report an unknown one as null, zero or a negative number. */
+  readonly accuracyM: number | null;
+}
+
+export function isUsableFix({ timeMs, lat, lon, accuracyM }: Fix): boolean {
+  const isAccurate = accuracyM !== null && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
+  return isAccurate && Number.isFinite(timeMs) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
+export function getElapsedS(from: TimedCoordinate, to: TimedCoordinate): number {
+  return (to.timeMs - from.timeMs) / 1000;
+}
+
+function isReachable(from: TimedCoordinate, to: TimedCoordinate): boolean {
+  return getDistanceM(from, to) <= MAX_JITTER_M + MAX_SPEED_MPS * getElapsedS(from, to);
+}
+
+/** The value of `outlierCount` after `fix`: 0 if the athlete can have moved to it. */
+export function countOutliers(state: EngineState, fix: TimedCoordinate): number {
+  const { lastFix, lastAcceptedFix, outlierCount } = state;
+  if (!lastFix || !lastAcceptedFix) return 0;
+  const agreesWithLastOutlier =
+    outlierCount > 0 &&
+    isReachable(lastFix, fix) &&
+    getDistanceM(lastFix, fix) < getDistanceM(lastAcceptedFix, fix);
+  if (agreesWithLastOutlier) return outlierCount + 1;
+  return isReachable(lastAcceptedFix, fix) ? 0 : 1;
+}

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+const timedCoordinateSchema = z.object({ timeMs: z.number(), lat: z.number(), lon: z.number() });
+
+const statusSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('waiting') }),
+  z.object({ type: z.literal('before_start') }),
+  z.object({ type: z.literal('off_route_before_joining') }),
+  z.object({ type: z.literal('on_course') }),
+  z.object({ type: z.literal('off_course'), sinceMs: z.number() }),
+  z.object({ type: z.literal('finished'), finishedAtMs: z.number() }),
+]);
+
+/** The end of one path along the route that explains the fixes so far. */
+const hypothesisSchema = z.object({
+  distanceM: z.number(),
+  /** Negative log-likelihood of the path, relative to the best hypothesis. */
+  cost: z.number(),
+  /** The lowest and the highest `distanceM` on the path. */
+  minDistanceM: z.number(),
+  maxDistanceM: z.number(),
+  /** False if the path left the route at `distanceM` and has not returned. */
+  isMatched: z.boolean(),
+});
+
+const trackerSchema = z.object({
+  /** Sorted by ascending cost. */
+  hypotheses: z.array(hypothesisSchema).min(1),
+  /** The fix that `hypotheses` were computed for. */
+  anchorFix: timedCoordinateSchema,
+  /** Exponentially decayed totals of forward movement. Their ratio is the learned speed. */
+  movingDistanceM: z.number(),
+  movingDurationS: z.number(),
+});
+
+const cueRecordSchema = z.object({
+  firedAtMs: z.number().optional(),
+  passedAtMs: z.number().optional(),
+  isReminded: z.boolean().optional(),
+});
+
+export const engineStateSchema = z.object({
+  status: statusSchema,
+  /** Distance along the route. While `tracker` is null, the distance that the athlete stated. */
+  progressM: z.number(),
+  /** The lowest progress of the session. Null until the athlete has joined the route. */
+  joinedAtM: z.number().nullable(),
+  /** Time of the last fix at the start line. Null if the athlete joined mid-course. */
+  startCrossedAtMs: z.number().nullable(),
+  /** Keyed by cue id, so that cues can be edited during a session. */
+  cueRecords: z.record(z.string(), cueRecordSchema),
+  /** Time of Start or of the last Resume. Earlier fixes are ignored. */
+  activeSinceMs: z.number(),
+  /** The newest usable fix, which may be an outlier. */
+  lastFix: timedCoordinateSchema.nullable(),
+  /** The newest fix that was not an outlier. */
+  lastAcceptedFix: timedCoordinateSchema.nullable(),
+  /** Number of consecutive outliers, up to `lastFix`, that agree with each other. */
+  outlierCount: z.int(),
+  /** Number of consecutive fixes, up to `lastFix`, that are off the route. */
+  offRouteCount: z.int(),
+  tracker: trackerSchema.nullable(),
+});
+
+export type TimedCoordinate = z.infer<typeof timedCoordinateSchema>;
+export type EngineStatus = z.infer<typeof statusSchema>;
+export type Hypothesis = z.infer<typeof hypothesisSchema>;
+export type Tracker = z.infer<typeof trackerSchema>;
+export type CueRecord = z.infer<typeof cueRecordSchema>;
+export type EngineState = z.infer<typeof engineStateSchema>;
+
+interface StartOptions {
+  readonly startedAtMs: number;
+  /** Where the athlete says that they start. The fixes overrule it. */
+  readonly startM?: number;
+}
+
+export function createEngineState({ startedAtMs, startM = 0 }: StartOptions): EngineState {
+  return {
+    status: { type: 'waiting' },
+    progressM: startM,
+    joinedAtM: null,
+    startCrossedAtMs: null,
+    cueRecords: {},
+    activeSinceMs: startedAtMs,
+    lastFix: null,
+    lastAcceptedFix: null,
+    outlierCount: 0,
+    offRouteCount: 0,
+    tracker: null,
+  };
+}
