@@ -11,9 +11,9 @@ import { useWatchStatus } from '@/hooks/useWatch';
 import { formatHoursMinutes } from '@/src/plan/units/format';
 import { sizes, spacing } from '@/src/theme';
 
-import { PlanActions, type PlanActionsProps } from './PlanActions';
+import { PlanMenuFlow, type PlanMenuFlowProps } from './PlanMenuFlow';
 
-export function PlanEditorHeader({ plan, ...actionHandlers }: Omit<PlanActionsProps, 'onClose'>) {
+export function PlanEditorHeader({ plan, ...actionHandlers }: Omit<PlanMenuFlowProps, 'onClose'>) {
   const { t } = useTranslation();
   const { canUndo, canRedo, undoEdit, redoEdit } = useCueHistory(plan.id);
   const watchStatus = useWatchStatus(plan);
@@ -57,7 +57,7 @@ export function PlanEditorHeader({ plan, ...actionHandlers }: Omit<PlanActionsPr
         </Row>
       )}
       {isMenuOpen && (
-        <PlanActions plan={plan} onClose={() => setIsMenuOpen(false)} {...actionHandlers} />
+        <PlanMenuFlow plan={plan} onClose={() => setIsMenuOpen(false)} {...actionHandlers} />
       )}
     </>
   );

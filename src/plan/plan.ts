@@ -52,7 +52,7 @@ export const planSchema = z.object({
   ascentM: z.number().min(0),
   descentM: z.number().min(0),
   /** Evenly spaced elevations, null in gaps, so that lists draw a profile without the route. */
-  thumbnailElevationsM: z.array(z.number().nullable()),
+  thumbnailElevationsM: z.array(z.number().nullable()).min(2),
   /** Finish time including planned stops. */
   goalTimeS: z.number().positive().max(MAX_GOAL_TIME_S).nullable(),
   /** Wall-clock `YYYY-MM-DDTHH:mm` with no time zone, so it still holds after travel to the race. */
@@ -79,6 +79,14 @@ export function summarizeRoute(route: Route): RouteSummary {
     return elevationM === null ? null : Math.round(elevationM);
   });
   return { distanceM: route.distanceM, ...getElevationChange(route), thumbnailElevationsM };
+}
+
+/** The thumbnail as a route for drawing a profile. Its coordinates are all zero. */
+export function getThumbnailRoute({ distanceM, thumbnailElevationsM }: RouteSummary): Route {
+  const eleM = Float64Array.from(thumbnailElevationsM, (elevationM) => elevationM ?? NaN);
+  const cumDistM = eleM.map((_, index) => (index / (eleM.length - 1)) * distanceM);
+  const zeros = new Float64Array(eleM.length);
+  return { lat: zeros, lon: zeros, eleM, cumDistM, distanceM };
 }
 
 export function createPlan(

@@ -13,7 +13,7 @@ import { RenameSheet } from './RenameSheet';
 
 type OverlayName = 'Menu' | 'Rename' | 'Activity' | 'Delete';
 
-export interface PlanActionsProps {
+export interface PlanMenuFlowProps {
   plan: Plan;
   onOpenScreen: (screenName: Exclude<PlanMenuAction, OverlayName | 'Duplicate'>) => void;
   onDuplicated: (planId: string) => void;
@@ -22,13 +22,13 @@ export interface PlanActionsProps {
 }
 
 /** The plan menu, and the sheets and dialogs that replace it. */
-export function PlanActions({
+export function PlanMenuFlow({
   plan,
   onOpenScreen,
   onDuplicated,
   onDeleted,
   onClose,
-}: PlanActionsProps) {
+}: PlanMenuFlowProps) {
   const { t } = useTranslation();
   const [overlayName, setOverlayName] = useState<OverlayName>('Menu');
   const duplicatePlan = useDuplicatePlan();
