@@ -1,6 +1,7 @@
 import { i18n } from '@/src/i18n';
 import { findClimbs } from '@/src/route/climbs';
 import { getElevationAt, getElevationChange } from '@/src/route/elevation';
+import { interpolateSeries } from '@/src/route/math';
 import { memoizeByRoute } from '@/src/route/route';
 
 import {
@@ -14,16 +15,24 @@ import { getTotalIntake } from '../fuel/intake';
 /** A position this close to a climb's bottom or top counts as being there. */
 const CLIMB_TOLERANCE_M = 50;
 const MIN_REPORTED_ASCENT_M = 10;
+const MAX_GAP_FRACTION = 0.2;
 
-/** `endM` is the distance of the last point that has an elevation; negative if none has. */
-const getElevationExtent = memoizeByRoute(({ eleM, cumDistM }) => {
-  let index = eleM.length - 1;
-  while (index >= 0 && Number.isNaN(eleM[index])) index--;
-  return { endM: index < 0 ? -1 : cumDistM[index] };
+/** For each point, the distance from the start that has no elevation data. */
+const getCumulativeGapsM = memoizeByRoute(({ eleM, cumDistM }) => {
+  const cumGapM = new Float64Array(eleM.length);
+  for (let index = 1; index < eleM.length; index++) {
+    const isGap = Number.isNaN(eleM[index] - eleM[index - 1]);
+    cumGapM[index] = cumGapM[index - 1] + (isGap ? cumDistM[index] - cumDistM[index - 1] : 0);
+  }
+  return cumGapM;
 });
 
+/** Whether enough of the remaining route has elevation to make a claim about all of it. */
 function hasElevationAhead({ route, distanceM }: FactInput): boolean {
-  return getElevationExtent(route).endM >= distanceM;
+  const getGapM = (toM: number) =>
+    interpolateSeries(route.cumDistM, getCumulativeGapsM(route), toM);
+  const gapM = getGapM(route.distanceM) - getGapM(distanceM);
+  return gapM <= MAX_GAP_FRACTION * (route.distanceM - distanceM);
 }
 
 export function describeDistanceDone({ distanceM, formatter }: FactInput): FactResult {
@@ -61,10 +70,13 @@ export function describeNextAidStation(input: FactInput): FactResult {
 }
 
 export function describeClimbAhead(input: FactInput): FactResult {
-  if (!hasElevationAhead(input)) return createUnavailableFact('elevation');
   const { route, distanceM, formatter } = input;
   const climb = findClimbs(route).find(({ toM }) => toM - distanceM > CLIMB_TOLERANCE_M);
-  if (!climb) return createTextFact(i18n.t('delivery.fact.climb.none'));
+  if (!climb) {
+    return hasElevationAhead(input)
+      ? createTextFact(i18n.t('delivery.fact.climb.none'))
+      : createUnavailableFact('elevation');
+  }
 
   const approachM = climb.fromM - distanceM;
   const describeClimb = (stage: 'ahead' | 'here' | 'remaining', gainM: number, lengthM: number) =>
