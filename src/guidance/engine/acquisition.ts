@@ -1,7 +1,7 @@
 import { type Coordinate, getDistanceM } from '@/src/route/geo';
 import { getPoint, type Route } from '@/src/route/route';
 
-import { type Candidate, findCandidates } from './candidates';
+import { getMinOffsetM, MAX_OFFSET_M, scanPasses } from './candidates';
 import { getJumpLengthM } from './costs';
 import type { Hypothesis } from './state';
 
@@ -14,29 +14,29 @@ const CONFIRMATION_RANGE_M = 100;
 const OTHER_PASS_COST = 5;
 
 /** The distances, ascending, at which the route comes about as close to the fix as it ever does. */
-export function findFittingDistancesM(candidates: readonly Candidate[]): number[] {
-  const maxOffsetM = Math.min(...candidates.map(({ offsetM }) => offsetM)) + FIT_TOLERANCE_M;
-  return candidates
-    .filter(
-      ({ offsetM }, index) =>
-        offsetM <= maxOffsetM &&
-        offsetM <= (candidates[index - 1]?.offsetM ?? Infinity) &&
-        offsetM < (candidates[index + 1]?.offsetM ?? Infinity),
-    )
-    .map(({ distanceM }) => distanceM);
+export function findFittingDistancesM(route: Route, fix: Coordinate): number[] {
+  const passes = scanPasses(route, fix);
+  const maxOffsetM = getMinOffsetM(passes) + FIT_TOLERANCE_M;
+  return passes.filter(({ offsetM }) => offsetM <= maxOffsetM).map(({ distanceM }) => distanceM);
 }
 
-export function isBeforeStart(route: Route, fix: Coordinate, fitsM: readonly number[]): boolean {
+export function isBeforeStart(route: Route, fix: Coordinate): boolean {
   const start = getPoint(route, 0);
-  if (fitsM.length === 0 || getDistanceM(start, fix) > START_AREA_RADIUS_M) return false;
-  const lapEndsM = findCandidates(route, start)
-    .filter(({ offsetM }) => offsetM <= LAP_LINE_RADIUS_M)
-    .map(({ distanceM }) => distanceM)
-    .filter((distanceM) => distanceM > 4 * LAP_LINE_RADIUS_M);
-  return fitsM.every((fitM) => {
-    const remainingM = (lapEndsM.find((endM) => endM >= fitM) ?? route.distanceM) - fitM;
-    return remainingM < Math.min(fitM, MAX_CLOSING_STRETCH_M);
-  });
+  const startOffsetM = getDistanceM(start, fix);
+  if (startOffsetM > START_AREA_RADIUS_M) return false;
+  const lapEnds = scanPasses(route, start).filter(({ offsetM }) => offsetM <= LAP_LINE_RADIUS_M);
+  const fitsM = findFittingDistancesM(route, fix);
+  return (
+    fitsM.length > 0 &&
+    fitsM.every((fitM) => {
+      const remainingM =
+        (lapEnds.find(({ distanceM }) => distanceM >= fitM) ?? route).distanceM - fitM;
+      return (
+        (remainingM < Math.min(fitM, MAX_CLOSING_STRETCH_M) && fitM > 100) ||
+        (startOffsetM <= MAX_OFFSET_M && fitM > START_AREA_RADIUS_M)
+      );
+    })
+  );
 }
 
 export function resolveStartM(statedM: number, fitsM: readonly number[]): number {

@@ -4,73 +4,77 @@ import {
   RADIANS_PER_DEGREE,
   wrapLongitude,
 } from '@/src/route/geo';
-import { clamp } from '@/src/route/math';
 import { getPositionAt, type Route } from '@/src/route/route';
 
 /** A fix further than this from the route is off the route. */
-const MAX_OFFSET_M = 150;
-/** Spacing of the candidates next to the fix: below GPS noise and the smallest cue radius. */
-const MIN_SPACING_M = 4;
-/** Spacing grows with the offset, since distant candidates need less resolution. */
-const SPACING_PER_OFFSET = 0.2;
+export const MAX_OFFSET_M = 150;
+/** The scan's stride next to the fix. Passes that are closer together than this are one pass. */
+const MIN_STRIDE_M = 8;
+/** The stride grows with the offset, since a distant bend needs less resolution. */
+const STRIDE_PER_OFFSET = 0.4;
+/** Precision of a projection onto the route. */
+const PRECISION_M = 0.25;
 
-/** A position on the route, in a plane whose origin is the fix. */
+/** A position on the route at which a fix may have been taken. */
 export interface Candidate {
   readonly distanceM: number;
-  readonly eastM: number;
-  readonly northM: number;
   /** Straight-line distance to the fix. */
   readonly offsetM: number;
 }
 
+/** Measures on the fix's tangent plane, which is several times cheaper than the haversine. */
 export function createCandidate(route: Route, fix: Coordinate, distanceM: number): Candidate {
   const { lat, lon, distanceFromStartM } = getPositionAt(route, distanceM);
-  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(fix.lat * RADIANS_PER_DEGREE);
-  const eastM = wrapLongitude(lon - fix.lon) * metersPerLonDegree;
-  const northM = (lat - fix.lat) * METERS_PER_DEGREE;
-  return { distanceM: distanceFromStartM, eastM, northM, offsetM: getLengthM(eastM, northM) };
+  const east = wrapLongitude(lon - fix.lon) * Math.cos(fix.lat * RADIANS_PER_DEGREE);
+  const north = lat - fix.lat;
+  const offsetM = METERS_PER_DEGREE * Math.sqrt(east * east + north * north);
+  return { distanceM: distanceFromStartM, offsetM };
 }
 
-/** Several times faster than `Math.hypot`, whose overflow protection is not needed here. */
-function getLengthM(eastM: number, northM: number): number {
-  return Math.sqrt(eastM * eastM + northM * northM);
+/** The position nearest to `fix` within `rangeM` of `distanceM`, found by bisection. */
+export function projectFix(
+  route: Route,
+  fix: Coordinate,
+  distanceM: number,
+  rangeM: number,
+): Candidate {
+  let nearest = createCandidate(route, fix, distanceM);
+  for (let strideM = rangeM / 2; strideM >= PRECISION_M; strideM /= 2) {
+    const ahead = createCandidate(route, fix, nearest.distanceM + strideM);
+    const behind = createCandidate(route, fix, nearest.distanceM - strideM);
+    if (ahead.offsetM < nearest.offsetM) nearest = ahead;
+    if (behind.offsetM < nearest.offsetM) nearest = behind;
+  }
+  return nearest;
 }
 
-export function getChordM(from: Candidate, to: Candidate): number {
-  return getLengthM(to.eastM - from.eastM, to.northM - from.northM);
-}
-
-function getSpacingM({ offsetM }: Candidate): number {
-  return Math.max(MIN_SPACING_M, SPACING_PER_OFFSET * offsetM);
+/** The route approaches a fix by at most a meter per meter, so the scan can skip when far away. */
+function getStrideM({ offsetM }: Candidate): number {
+  return Math.max(MIN_STRIDE_M, STRIDE_PER_OFFSET * offsetM, offsetM - MAX_OFFSET_M);
 }
 
 /**
- * Samples every pass of the route within `MAX_OFFSET_M` of `fix`, in route order.
- *
- * The route cannot approach the fix by more than a meter per meter, so the scan skips
- * `offsetM - MAX_OFFSET_M` at a time. It needs no spatial index and never visits every point.
+ * The nearest position of each pass of the route within `MAX_OFFSET_M` of `fix`, in route order.
+ * The cost does not grow with the point count, and the watch needs no spatial index to match it.
  */
-export function findCandidates(route: Route, fix: Coordinate): Candidate[] {
-  const candidates: Candidate[] = [];
+export function scanPasses(route: Route, fix: Coordinate): Candidate[] {
+  const passes: Candidate[] = [];
   let sample = createCandidate(route, fix, 0);
-  while (true) {
-    if (sample.offsetM <= MAX_OFFSET_M) candidates.push(sample);
-    if (sample.distanceM >= route.distanceM) return candidates;
-    const strideM =
-      sample.offsetM <= MAX_OFFSET_M
-        ? getSpacingM(sample)
-        : Math.max(MIN_SPACING_M, sample.offsetM - MAX_OFFSET_M);
-    sample = createCandidate(route, fix, sample.distanceM + strideM);
+  let isApproaching = true;
+  while (isApproaching || sample.distanceM < route.distanceM) {
+    const strideM = getStrideM(sample);
+    const next = createCandidate(route, fix, sample.distanceM + strideM);
+    const isLocalMinimum = isApproaching && next.offsetM >= sample.offsetM;
+    if (isLocalMinimum && sample.offsetM <= 2 * MAX_OFFSET_M) {
+      passes.push(projectFix(route, fix, sample.distanceM, strideM));
+    }
+    isApproaching = next.offsetM < sample.offsetM;
+    sample = next;
   }
+  return passes.filter(({ offsetM }) => offsetM <= MAX_OFFSET_M);
 }
 
-/** Removes the sampling error from a candidate's `distanceM` by projecting `fix` onto the route. */
-export function refineDistanceM(route: Route, fix: Coordinate, distanceM: number): number {
-  const spacingM = getSpacingM(createCandidate(route, fix, distanceM));
-  const from = createCandidate(route, fix, distanceM - 2 * spacingM);
-  const to = createCandidate(route, fix, distanceM + 2 * spacingM);
-  const spanM = to.distanceM - from.distanceM;
-  // The law of cosines, with the route between `from` and `to` taken as straight.
-  const projectionM = spanM / 2 + (from.offsetM ** 2 - to.offsetM ** 2) / (2 * spanM);
-  return from.distanceM + clamp(projectionM, 0, spanM);
+/** Infinity if there are no candidates. */
+export function getMinOffsetM(candidates: readonly Candidate[]): number {
+  return Math.min(...candidates.map(({ offsetM }) => offsetM));
 }

@@ -9,4 +9,4 @@ export {
   step,
   stepBatch,
 } from './step';
-export { type CueOutcome, type EngineCue, getCueOutcome } from './triggers';
+export { type CueOutcome, type EngineCue, getCueOutcome, markCuePassed } from './triggers';

@@ -7,12 +7,13 @@ import {
   isBeforeStart,
   resolveStartM,
 } from './acquisition';
-import { type Candidate, refineDistanceM } from './candidates';
+import { MAX_OFFSET_M, projectFix } from './candidates';
 import { getElapsedS } from './fixes';
-import type { EngineState, TimedCoordinate } from './state';
-import { isAmbiguous, type TrackerUpdate, updateTracker } from './tracker';
+import type { EngineState, TimedCoordinate, Tracker } from './state';
+import { isAmbiguous, updateTracker } from './tracker';
 
 const START_ZONE_M = 100;
+const PROJECTION_RANGE_M = 24;
 const START_LINE_M = 5;
 const PAUSE_RADIUS_M = 50;
 
@@ -32,12 +33,18 @@ function applyUpdate(
   route: Route,
   state: EngineState,
   fix: TimedCoordinate,
-  { tracker, hypotheses }: TrackerUpdate,
+  tracker: Tracker,
 ): ProgressUpdate {
+  const { hypotheses } = tracker;
   const [best] = hypotheses;
-  if (!best.isMatched || isAmbiguous(hypotheses))
+  const { distanceM: progressM, offsetM } = projectFix(
+    route,
+    fix,
+    best.distanceM,
+    PROJECTION_RANGE_M,
+  );
+  if (!best.isMatched || offsetM > MAX_OFFSET_M || isAmbiguous(hypotheses))
     return { state: { ...state, tracker }, isLocated: false };
-  const progressM = refineDistanceM(route, fix, best.distanceM);
   const joinedAtM = best.minDistanceM <= START_ZONE_M ? 0 : best.minDistanceM;
   const isAtStartLine =
     progressM <= START_LINE_M || (joinedAtM === 0 && state.startCrossedAtMs === null);
@@ -53,7 +60,6 @@ export function updateProgress(
   route: Route,
   state: EngineState,
   fix: TimedCoordinate,
-  candidates: readonly Candidate[],
 ): ProgressUpdate {
   const beforeStart = (): ProgressUpdate => ({
     state: {
@@ -71,32 +77,26 @@ export function updateProgress(
       route,
       state,
       fix,
-      updateTracker(route, state.tracker, fix, candidates, getGapS(state, fix)),
+      updateTracker(route, state.tracker, fix, getGapS(state, fix)),
     );
-    if (
-      update.state.progressM <= START_LINE_M &&
-      isBeforeStart(route, fix, findFittingDistancesM(candidates))
-    )
-      return beforeStart();
+    if (update.state.progressM <= START_LINE_M && isBeforeStart(route, fix)) return beforeStart();
     return update;
   }
   const hasJoined = state.joinedAtM !== null;
-  if (candidates.length === 0) {
+  const fitsM = findFittingDistancesM(route, fix);
+  if (fitsM.length === 0) {
     return {
       state: hasJoined ? state : { ...state, status: { type: 'off_route_before_joining' } },
       isLocated: false,
     };
   }
-  const fitsM = findFittingDistancesM(candidates);
   const expectedM = hasJoined ? state.progressM : resolveStartM(state.progressM, fitsM);
-  if (expectedM <= START_LINE_M && isBeforeStart(route, fix, fitsM)) return beforeStart();
-  const hypotheses = createHypotheses(
-    fitsM.map((fitM) => refineDistanceM(route, fix, fitM)),
-    expectedM,
-    state.joinedAtM,
-  );
+  if (expectedM <= START_LINE_M && isBeforeStart(route, fix)) return beforeStart();
+  const hypotheses = createHypotheses(fitsM, expectedM, state.joinedAtM);
   return applyUpdate(route, state, fix, {
-    tracker: { hypotheses, anchorFix: fix, movingDistanceM: 0, movingDurationS: 0 },
     hypotheses,
+    anchorFix: fix,
+    movingDistanceM: 0,
+    movingDurationS: 0,
   });
 }

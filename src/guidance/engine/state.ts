@@ -37,6 +37,8 @@ const cueRecordSchema = z.object({
   firedAtMs: z.number().optional(),
   passedAtMs: z.number().optional(),
   isReminded: z.boolean().optional(),
+  /** The cue fired too late to be announced, and is reported as passed. */
+  isMissed: z.boolean().optional(),
 });
 
 export const engineStateSchema = z.object({

@@ -1,6 +1,6 @@
 import type { Route } from '@/src/route/route';
 
-import { type Candidate, findCandidates } from './candidates';
+import { createCandidate, getMinOffsetM, MAX_OFFSET_M, scanPasses } from './candidates';
 import { countOutliers, type Fix, isUsableFix } from './fixes';
 import { updateProgress } from './progress';
 import type { EngineState, TimedCoordinate } from './state';
@@ -43,12 +43,12 @@ function isNewFix({ activeSinceMs, lastFix }: EngineState, { timeMs }: Fix): boo
   return timeMs >= activeSinceMs && (lastFix === null || timeMs > lastFix.timeMs);
 }
 
-function updateOffCourse(
-  previous: EngineState,
-  candidates: readonly Candidate[],
-  timeMs: number,
-): StepResult {
-  const offRouteCount = candidates.length === 0 ? previous.offRouteCount + 1 : 0;
+function updateOffCourse(route: Route, previous: EngineState, fix: TimedCoordinate): StepResult {
+  const { timeMs } = fix;
+  const trackedOffsetM = createCandidate(route, fix, previous.progressM).offsetM;
+  const offsetM =
+    trackedOffsetM <= ON_COURSE_OFFSET_M ? trackedOffsetM : getMinOffsetM(scanPasses(route, fix));
+  const offRouteCount = offsetM > MAX_OFFSET_M ? previous.offRouteCount + 1 : 0;
   const state = { ...previous, offRouteCount };
   if (state.status.type === 'on_course' && offRouteCount >= OFF_COURSE_FIX_COUNT) {
     return {
@@ -56,10 +56,7 @@ function updateOffCourse(
       events: [{ type: 'off_course', timeMs }],
     };
   }
-  if (
-    state.status.type === 'off_course' &&
-    candidates.some(({ offsetM }) => offsetM <= ON_COURSE_OFFSET_M)
-  ) {
+  if (state.status.type === 'off_course' && offsetM <= ON_COURSE_OFFSET_M) {
     return {
       state: { ...state, status: { type: 'on_course' } },
       events: [{ type: 'on_course', timeMs }],
@@ -102,12 +99,7 @@ function finishCourse(
   return { state, events: [...events, { type: 'finished', timeMs: fix.timeMs }] };
 }
 
-function followFix(
-  course: Course,
-  previous: EngineState,
-  fix: TimedCoordinate,
-  candidates: readonly Candidate[],
-): StepResult {
+function followFix(course: Course, previous: EngineState, fix: TimedCoordinate): StepResult {
   const outlierCount = countOutliers(previous, fix);
   const isLeap = outlierCount >= LEAP_FIX_COUNT;
   if (outlierCount > 0 && !isLeap)
@@ -117,7 +109,6 @@ function followFix(
     course.route,
     isLeap ? { ...previous, tracker: null } : previous,
     fix,
-    candidates,
   );
   const state = { ...update.state, lastFix: fix, lastAcceptedFix: fix, outlierCount: 0 };
   if (!update.isLocated) return { state, events: [] };
@@ -137,9 +128,8 @@ export function step(course: Course, state: EngineState, fix: Fix): StepResult {
     return { state, events: [] };
   }
   const { timeMs, lat, lon } = fix;
-  const candidates = findCandidates(course.route, fix);
-  const checked = updateOffCourse(state, candidates, timeMs);
-  const followed = followFix(course, checked.state, { timeMs, lat, lon }, candidates);
+  const checked = updateOffCourse(course.route, state, fix);
+  const followed = followFix(course, checked.state, { timeMs, lat, lon });
   return { state: followed.state, events: [...checked.events, ...followed.events] };
 }
 

@@ -1,7 +1,7 @@
 import { getDistanceM } from '@/src/route/geo';
-import type { Route } from '@/src/route/route';
+import { getPositionAt, type Route } from '@/src/route/route';
 
-import { type Candidate, createCandidate, getChordM } from './candidates';
+import { createCandidate, MAX_OFFSET_M, scanPasses } from './candidates';
 import { getOffsetCost, getTransitionCost } from './costs';
 import { getElapsedS } from './fixes';
 import type { Hypothesis, TimedCoordinate, Tracker } from './state';
@@ -14,15 +14,13 @@ const RIVAL_COST = 0.3;
 const SAME_PASS_RANGE_M = 40;
 const SAME_PASS_BEAM = 3;
 const MAX_COST = 40;
-const MAX_HYPOTHESIS_COUNT = 32;
+const MAX_HYPOTHESIS_COUNT = 16;
 const AMBIGUITY_MARGIN = 2;
 const SPEED_MEMORY_S = 150;
 const MIN_MOVING_SPEED_MPS = 0.3;
 
-export interface TrackerUpdate {
-  readonly tracker: Tracker;
-  readonly hypotheses: readonly Hypothesis[];
-}
+const GRID_SPACING_M = 5;
+const GRID_RANGE_M = 30;
 
 export function getLearnedSpeedMps({ movingDistanceM, movingDurationS }: Tracker): number | null {
   return movingDurationS > 0 ? movingDistanceM / movingDurationS : null;
@@ -57,16 +55,24 @@ export function updateTracker(
   route: Route,
   tracker: Tracker,
   fix: TimedCoordinate,
-  candidates: readonly Candidate[],
   gapS: number,
-): TrackerUpdate {
+): Tracker {
   const [leader] = tracker.hypotheses;
   const displacementM = getDistanceM(tracker.anchorFix, fix);
   const predictedM = (getLearnedSpeedMps(tracker) ?? 0) * gapS;
+  const elapsedS = getElapsedS(tracker.anchorFix, fix);
+  const isDue =
+    Math.max(displacementM, predictedM) >= UPDATE_DISTANCE_M ||
+    (!leader.isMatched && elapsedS >= UNMATCHED_UPDATE_INTERVAL_S);
+  if (!isDue) return tracker;
+  const candidates = scanPasses(route, fix);
+  for (let deltaM = -GRID_RANGE_M; deltaM <= GRID_RANGE_M; deltaM += GRID_SPACING_M) {
+    const candidate = createCandidate(route, fix, leader.distanceM + deltaM);
+    if (candidate.offsetM <= MAX_OFFSET_M) candidates.push(candidate);
+  }
   const parents = tracker.hypotheses.map((hypothesis) => ({
     hypothesis,
     cost: hypothesis.cost + (isSamePass(leader, hypothesis) ? 0 : RIVAL_COST),
-    position: createCandidate(route, fix, hypothesis.distanceM),
   }));
   const matched = candidates.map((candidate) => {
     let bestParent = leader;
@@ -75,7 +81,10 @@ export function updateTracker(
       if (parent.cost >= bestCost) continue;
       const directM = parent.hypothesis.isMatched
         ? displacementM
-        : getChordM(parent.position, candidate);
+        : getDistanceM(
+            getPositionAt(route, parent.hypothesis.distanceM),
+            getPositionAt(route, candidate.distanceM),
+          );
       const cost =
         parent.cost +
         getTransitionCost(parent.hypothesis, candidate.distanceM, directM, predictedM);
@@ -98,11 +107,6 @@ export function updateTracker(
     isMatched: false,
   }));
   const hypotheses = pruneHypotheses([...matched, ...unmatched]);
-  const elapsedS = getElapsedS(tracker.anchorFix, fix);
-  const isDue =
-    Math.max(displacementM, predictedM) >= UPDATE_DISTANCE_M ||
-    (!leader.isMatched && elapsedS >= UNMATCHED_UPDATE_INTERVAL_S);
-  if (!isDue) return { tracker, hypotheses };
 
   let { movingDistanceM, movingDurationS } = tracker;
   const advanceM = hypotheses[0].distanceM - leader.distanceM;
@@ -112,5 +116,5 @@ export function updateTracker(
       decay * movingDistanceM + Math.min(advanceM, 2 * Math.max(displacementM, predictedM));
     movingDurationS = decay * movingDurationS + elapsedS;
   }
-  return { tracker: { hypotheses, anchorFix: fix, movingDistanceM, movingDurationS }, hypotheses };
+  return { hypotheses, anchorFix: fix, movingDistanceM, movingDurationS };
 }

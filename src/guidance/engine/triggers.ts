@@ -31,8 +31,8 @@ export function getCueOutcome(
   state: EngineState,
   cue: Pick<EngineCue, 'id' | 'distanceFromStartM'>,
 ): CueOutcome {
-  const { firedAtMs, passedAtMs } = getCueRecord(state, cue.id);
-  if (firedAtMs !== undefined) return { type: 'fired', timeMs: firedAtMs };
+  const { firedAtMs, passedAtMs, isMissed } = getCueRecord(state, cue.id);
+  if (firedAtMs !== undefined) return { type: isMissed ? 'passed' : 'fired', timeMs: firedAtMs };
   if (passedAtMs !== undefined && cue.distanceFromStartM <= state.progressM) {
     return { type: 'passed', timeMs: passedAtMs };
   }
@@ -89,6 +89,15 @@ export function recordCueEvent(state: EngineState, event: CueEvent): EngineState
     reminder: { isReminded: true },
     passed: { passedAtMs: event.timeMs },
   };
-  const record = { ...getCueRecord(state, event.cueId), ...changeByType[event.type] };
-  return { ...state, cueRecords: { ...state.cueRecords, [event.cueId]: record } };
+  return updateCueRecord(state, event.cueId, changeByType[event.type]);
+}
+
+/** Reclassifies a fired cue as passed, for an alert that came too late to be delivered. */
+export function markCuePassed(state: EngineState, cue: Pick<EngineCue, 'id'>): EngineState {
+  return updateCueRecord(state, cue.id, { isMissed: true });
+}
+
+function updateCueRecord(state: EngineState, cueId: string, change: CueRecord): EngineState {
+  const record = { ...getCueRecord(state, cueId), ...change };
+  return { ...state, cueRecords: { ...state.cueRecords, [cueId]: record } };
 }
