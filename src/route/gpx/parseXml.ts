@@ -14,10 +14,13 @@ const PARSER_OPTIONS: X2jOptions = {
   captureMetaData: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  removeNSPrefix: true,
   ignorePiTags: true,
   parseTagValue: false,
   jPath: false,
+  // These three skip work on each point's attributes: copying, type conversion and prefix removal.
+  attributesGroupName: ':@',
+  attributeValueProcessor: () => undefined,
+  transformTagName: (name) => name.slice(name.indexOf(':') + 1),
   // A point's content stays raw text. Its time and sensor data are most of a file, and unused.
   stopNodes: ['gpx.trk.trkseg.trkpt', 'gpx.rte.rtept'],
   entityDecoder: {

@@ -7,6 +7,7 @@ const MAX_SILENT_JUMP_M = 500;
 // Devices write values such as -32768 and 9999 for an unknown elevation.
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
+const NEAR_ZERO_DEGREES = 2;
 
 const COMMENT = /<!--[^]*?(?:-->|$)/g;
 const ELEVATION_TEXT = /<(?:[\w.-]+:)?ele(?:\s[^<>]*)?>\s*(?:<!\[CDATA\[)?([^<\]]*)/;
@@ -26,14 +27,29 @@ export interface JoinedSegments {
 
 /** NaN for absent or blank `text`. Tools that format by locale write a decimal comma. */
 function parseDecimal(text: string | undefined): number {
-  if (!text?.trim()) return NaN;
-  return Number(text) || Number(text.replace(',', '.'));
+  const value = Number(text);
+  if (value) return value;
+  return text?.trim() ? Number(text.replace(',', '.')) : NaN;
 }
 
 export function readCoordinate(node: XmlNode): Coordinate | null {
   const lat = parseDecimal(node[':@']?.lat);
   const lon = parseDecimal(node[':@']?.lon);
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+}
+
+const isZeroCoordinate = ({ lat, lon }: Coordinate) => lat === 0 && lon === 0;
+
+/** A receiver without a fix records 0, 0. That is a real position only on a course beside it. */
+function startsNearZeroCoordinate(segments: readonly (readonly XmlNode[])[]): boolean {
+  for (const segment of segments) {
+    for (const node of segment) {
+      const coordinate = readCoordinate(node);
+      if (coordinate && !isZeroCoordinate(coordinate))
+        return Math.hypot(coordinate.lat, coordinate.lon) <= NEAR_ZERO_DEGREES;
+    }
+  }
+  return false;
 }
 
 function readElevationM(pointXml: string): number {
@@ -61,6 +77,7 @@ export function joinSegments(
   const lons: number[] = [];
   const elevationsM: number[] = [];
   const segmentStartIndices = new Set<number>();
+  const isZeroUsable = startsNearZeroCoordinate(segments);
   let skippedPointCount = 0;
 
   for (const segment of segments) {
@@ -69,7 +86,7 @@ export function joinSegments(
       const content = node[pointName];
       if (!content) continue;
       const coordinate = readCoordinate(node);
-      if (coordinate) {
+      if (coordinate && (isZeroUsable || !isZeroCoordinate(coordinate))) {
         lats.push(coordinate.lat);
         lons.push(coordinate.lon);
         elevationsM.push(readElevationM(content[0]['#text'] ?? ''));

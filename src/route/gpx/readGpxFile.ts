@@ -11,11 +11,11 @@ export interface GpxFile extends GpxDocument {
 
 async function readBytes(file: IncomingFile): Promise<Uint8Array> {
   if (file.sizeBytes > MAX_FILE_BYTES) throw new GpxError('too_large');
-  try {
-    return await file.readBytes();
-  } catch (error) {
+  const bytes = await file.readBytes().catch((error: unknown) => {
     throw new GpxError('unreadable', { cause: error });
-  }
+  });
+  if (bytes.length > MAX_FILE_BYTES) throw new GpxError('too_large');
+  return bytes;
 }
 
 /** Reads and parses `file`, and deletes its temporary copy whatever the outcome. Throws GpxError. */
