@@ -1,4 +1,10 @@
-import type { Exporter, FileInbox, IncomingFile } from '@/src/services/documents';
+import {
+  type Exporter,
+  type FileInbox,
+  GPX_MIME_TYPE,
+  type IncomingFile,
+  PICKER_MIME_TYPES,
+} from '@/src/services/documents';
 import { createStore } from 'zustand/vanilla';
 
 export interface SharedDocument {
@@ -14,8 +20,7 @@ interface DocumentsState {
   readonly exports: readonly SharedDocument[];
 }
 
-export const ACCEPTED_FILE_TYPES =
-  '.gpx,application/gpx+xml,application/xml,text/xml,application/octet-stream';
+export const ACCEPTED_FILE_TYPES = ['.gpx', ...PICKER_MIME_TYPES].join(',');
 const PRINT_FRAME_ID = 'print-frame';
 
 function showFileChooser(): Promise<File | null> {
@@ -33,7 +38,7 @@ function showFileChooser(): Promise<File | null> {
 
 function downloadGpx({ fileName, content }: SharedDocument): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content], { type: 'application/gpx+xml' }));
+  link.href = URL.createObjectURL(new Blob([content], { type: GPX_MIME_TYPE }));
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);
