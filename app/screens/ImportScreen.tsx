@@ -1,11 +1,39 @@
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from 'react-i18next';
 
-// SCAFFOLD
-export function ImportScreen() {
+import type { ScreenProps } from '@/app/navigation/routes';
+import { GpxErrorState } from '@/components/files/GpxErrorState';
+import { ImportForm } from '@/components/files/ImportForm';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { usePendingGpxFile } from '@/hooks/useGpxFile';
+import { useFilePicker } from '@/hooks/useIncomingFiles';
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
+  const { t } = useTranslation();
+  const { data: gpxFile, error, variables: incomingFile, mutate: readFile } = usePendingGpxFile();
+  const pickFile = useFilePicker(readFile);
+
   return (
     <Screen>
-      <Header title="Import" />
+      <Header title={t('import.title')} subtitle={incomingFile?.name}>
+        {gpxFile && (
+          <IconButton
+            label={t('import.chooseAnother')}
+            icon="folder-open-outline"
+            onPress={pickFile}
+          />
+        )}
+      </Header>
+      {!gpxFile && !error && <LoadingState message={t('import.reading')} />}
+      {error && <GpxErrorState error={error} onPickFile={pickFile} />}
+      {gpxFile && (
+        <ImportForm
+          file={gpxFile}
+          onSaved={(planId) => navigation.replace('PlanEditor', { planId })}
+        />
+      )}
     </Screen>
   );
 }

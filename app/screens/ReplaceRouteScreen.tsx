@@ -1,11 +1,59 @@
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from 'react-i18next';
 
-// SCAFFOLD
-export function ReplaceRouteScreen() {
+import type { ScreenProps } from '@/app/navigation/routes';
+import { GpxErrorState } from '@/components/files/GpxErrorState';
+import { ReplacementIntro } from '@/components/files/replaceRoute/ReplacementIntro';
+import { ReplacementReview } from '@/components/files/replaceRoute/ReplacementReview';
+import { PlanLoader } from '@/components/plan/PlanLoader';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { useGpxFile } from '@/hooks/useGpxFile';
+import { useFilePicker } from '@/hooks/useIncomingFiles';
+import { useReplaceRoute } from '@/hooks/useReplaceRoute';
+import { showToast } from '@/src/store/toastStore';
+
+export function ReplaceRouteScreen({ navigation, route: { params } }: ScreenProps<'ReplaceRoute'>) {
+  const { t } = useTranslation();
+  const { status, data: gpxFile, error, mutate: readFile } = useGpxFile();
+  const pickFile = useFilePicker(readFile);
+  const { mutate: replaceRoute, isPending: isSaving } = useReplaceRoute(params.planId);
+
+  function closeScreen() {
+    showToast('success', t('replaceRoute.replaced'));
+    navigation.goBack();
+  }
+
   return (
-    <Screen>
-      <Header title="ReplaceRoute" />
-    </Screen>
+    <PlanLoader planId={params.planId}>
+      {({ plan, route }) => (
+        <Screen>
+          <Header title={t('replaceRoute.title')} subtitle={gpxFile?.fileName ?? plan.name}>
+            {gpxFile && (
+              <IconButton
+                label={t('import.chooseAnother')}
+                icon="folder-open-outline"
+                onPress={pickFile}
+              />
+            )}
+          </Header>
+          {status === 'idle' && <ReplacementIntro onPickFile={pickFile} />}
+          {status === 'pending' && <LoadingState message={t('import.reading')} />}
+          {status === 'error' && <GpxErrorState error={error} onPickFile={pickFile} />}
+          {status === 'success' && (
+            <ReplacementReview
+              plan={plan}
+              oldRoute={route}
+              document={gpxFile}
+              isSaving={isSaving}
+              onConfirm={(transfers) =>
+                replaceRoute({ source: gpxFile, transfers }, { onSuccess: closeScreen })
+              }
+            />
+          )}
+        </Screen>
+      )}
+    </PlanLoader>
   );
 }

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ElevationProfile } from '@/components/route/ElevationProfile';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { StatRow } from '@/components/ui/StatRow';
+import { useServices } from '@/hooks/useRuntime';
+import { useFormatter } from '@/hooks/useSettings';
+import { listImportWarnings } from '@/src/plan/import/warnings';
+import { getElevationChange, hasElevation } from '@/src/route/elevation';
+import type { GpxDocument } from '@/src/route/gpx/parseGpx';
+import type { PinnedCue } from '@/src/services/routeMap';
+import { spacing } from '@/src/theme';
+
+interface RoutePreviewProps {
+  document: GpxDocument;
+  cues: readonly PinnedCue[];
+}
+
+/** The line, figures and profile of a file that is not yet saved, followed by its warnings. */
+export function RoutePreview({ document, cues }: RoutePreviewProps) {
+  const { t } = useTranslation();
+  const { RouteMapView } = useServices();
+  const formatter = useFormatter();
+  const { route } = document;
+  const { ascentM, descentM } = getElevationChange(route);
+  const formatChange = (changeM: number) =>
+    hasElevation(route) ? formatter.formatLength(changeM) : '–';
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <View style={styles.map}>
+          <RouteMapView route={route} cues={cues} />
+        </View>
+        <View style={styles.stats}>
+          <StatRow
+            stats={[
+              { label: t('common.distance'), value: formatter.formatDistance(route.distanceM) },
+              { label: t('common.ascent'), value: formatChange(ascentM) },
+              { label: t('common.descent'), value: formatChange(descentM) },
+              { label: t('common.cues'), value: String(cues.length) },
+            ]}
+          />
+        </View>
+        <ElevationProfile route={route} cues={cues} height={120} />
+      </Card>
+      {listImportWarnings(document, formatter).map((warning) => (
+        <Notice key={warning.title} tone="warning" {...warning} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, paddingBottom: spacing.sm, overflow: 'hidden' },
+  map: { aspectRatio: 16 / 9 },
+  stats: { paddingHorizontal: spacing.md, paddingTop: 12 },
+});
