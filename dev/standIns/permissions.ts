@@ -25,15 +25,18 @@ export function createPermissionStandIns() {
   // Not persisted: a wake lock ends with its process.
   const wakeLockState = createStore(() => ({ isHeld: false }));
 
+  async function openSettings(): Promise<void> {
+    state.setState(({ settingsOpenCount }) => ({ settingsOpenCount: settingsOpenCount + 1 }));
+  }
+
   const permissions: Permissions = {
     getState: async () => state.getState(),
     async request(kind) {
       const { [kind]: status, promptAnswer } = state.getState();
       if (status === 'undetermined') state.setState({ [kind]: promptAnswer });
     },
-    async openSettings() {
-      state.setState(({ settingsOpenCount }) => ({ settingsOpenCount: settingsOpenCount + 1 }));
-    },
+    openSettings,
+    openLocationSettings: openSettings,
     subscribe: (listener) => state.subscribe(() => listener()),
   };
 

@@ -15,6 +15,8 @@ export interface Permissions {
   /** Shows the system prompt if the platform still allows it. */
   request(kind: PermissionKind): Promise<void>;
   openSettings(): Promise<void>;
+  /** Opens the page with the location services switch, or the nearest one that is allowed. */
+  openLocationSettings(): Promise<void>;
   /** Calls `listener` whenever the state may have changed, such as on return from Settings. */
   subscribe(listener: () => void): Unsubscribe;
 }

@@ -12,9 +12,9 @@ function findOpenPlanId(): string | null {
   return planIds.at(-1) ?? null;
 }
 
-/** Keeps `gps` on the course that is open in the app. */
+/** Keeps `gps` on the running session's course, or else on the one that is open in the app. */
 export function connectGpsSimulator(gps: GpsSimulator, runtime: Runtime): void {
-  const { planRepository, services } = runtime;
+  const { guidance, planRepository, services } = runtime;
 
   async function loadCourse(): Promise<void> {
     const { planId } = gps.state.getState();
@@ -34,6 +34,16 @@ export function connectGpsSimulator(gps: GpsSimulator, runtime: Runtime): void {
 
   navigationRef.addListener('state', () => {
     const planId = findOpenPlanId();
-    if (planId !== null && !gps.state.getState().isMoving) gps.selectPlan(planId);
+    const isIdle = !gps.state.getState().isMoving && !guidance.state.getState().active;
+    if (planId !== null && isIdle) gps.selectPlan(planId);
+  });
+
+  guidance.state.subscribe(({ active }, previousState) => {
+    if (!active && previousState.active) gps.returnToStart();
+    const isNewSession = active && !previousState.active && !active.session.engine.lastFix;
+    if (!isNewSession) return;
+    const { planId, engine } = active.session;
+    gps.startMoving(planId);
+    if (engine.progressM > 0) gps.jumpToDistance(engine.progressM);
   });
 }
