@@ -56,3 +56,28 @@ export async function moveAlongRoute(page, route, fromM, toM, options = {}) {
     fixes.map((fix) => [fix]),
   );
 }
+
+export function getCueCard(page) {
+  return page.getByRole('region', { name: 'Cue card' });
+}
+
+export function getHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+/** Stops the running session and waits for its summary. */
+export async function stopGuidance(page) {
+  await getButton(page, 'Stop').tap();
+  await getButton(page, 'Stop guidance').tap();
+  await expect(getHeading(page, 'Stopped')).toBeVisible();
+}
+
+export function readDeviceUsage(page) {
+  return page.evaluate(() => {
+    const { gps, access } = window.cueline.standIns;
+    return {
+      trackingMode: gps.phoneState.getState().trackingMode,
+      isScreenOn: access.wakeLockState.getState().isHeld,
+    };
+  });
+}

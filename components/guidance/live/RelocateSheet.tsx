@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useFormatter } from '@/hooks/useSettings';
+import type { ActiveSession } from '@/src/guidance/session/session';
+import { parseCourseDistance } from '@/src/guidance/view/courseDistance';
+import { createParsedSchema } from '@/src/plan/units/parseResult';
+import { colors } from '@/src/theme';
+
+import { CourseDistanceField } from '../CourseDistanceField';
+import { NearbyPasses } from './NearbyPasses';
+
+export function RelocateSheet({ active, onClose }: { active: ActiveSession; onClose: () => void }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { dispatchAction } = useRuntime().guidance;
+  const { route, session } = active;
+  // Captured on opening, so that the choices do not move under the athlete's finger.
+  const [coordinate] = useState(session.engine.lastFix);
+  const schema = z.object({
+    distanceM: createParsedSchema((text) => parseCourseDistance(text, route.distanceM, formatter)),
+  });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { distanceM: '' },
+  });
+
+  function relocateTo(distanceM: number) {
+    void dispatchAction({ type: 'relocate', distanceM });
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('guidance.relocate.title')} onClose={onClose}>
+      <ScrollContent>
+        <Text color={colors.muted}>{t('guidance.relocate.message')}</Text>
+        {coordinate && <NearbyPasses route={route} coordinate={coordinate} onSelect={relocateTo} />}
+        <CourseDistanceField
+          control={control}
+          name="distanceM"
+          label={t('guidance.relocate.field')}
+        />
+      </ScrollContent>
+      <Footer>
+        <Button
+          label={t('guidance.relocate.confirm')}
+          variant="filled"
+          onPress={handleSubmit(({ distanceM }) => relocateTo(distanceM))}
+        />
+      </Footer>
+    </Sheet>
+  );
+}
