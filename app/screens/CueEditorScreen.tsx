@@ -8,10 +8,10 @@ import { CueEditor } from '@/components/route/editor/CueEditor';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useDisplayUnits } from '@/hooks/useDisplayUnits';
 import { useSettings } from '@/hooks/useSettings';
-import type { CueContent } from '@/src/plan/cue';
-import { type CueTarget, getDuplicateDistanceM, resolveCueTarget } from '@/src/plan/placing';
+import type { Cue } from '@/src/plan/cue';
+import { type CueTarget, resolveCueTarget } from '@/src/plan/placing';
+import { suggestCopyDistanceM } from '@/src/plan/timeline/suggestedDistance';
 
 export function CueEditorScreen({ route: { params } }: ScreenProps<'CueEditor'>) {
   return (
@@ -24,13 +24,15 @@ export function CueEditorScreen({ route: { params } }: ScreenProps<'CueEditor'>)
 function LoadedCueEditor({ plan, route, target }: LoadedPlan & { target: CueTarget }) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { defaultRadiusM } = useSettings();
-  const { distanceUnitM } = useDisplayUnits();
+  const { defaultRadiusM, units } = useSettings();
   const [source, setSource] = useState(() => resolveCueTarget(target, plan.cues, defaultRadiusM));
 
-  function editCopy(content: CueContent, originalM: number) {
-    const distancesM = [getDuplicateDistanceM(route, originalM, distanceUnitM)];
-    setSource({ storedCue: null, content, distancesM });
+  function editCopy(cue: Cue) {
+    setSource({
+      storedCue: null,
+      content: cue,
+      distancesM: [suggestCopyDistanceM(plan, cue, units)],
+    });
   }
 
   if (!source) {

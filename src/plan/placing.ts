@@ -61,8 +61,3 @@ export function findCrowdedCue(
     ),
   );
 }
-
-/** A copy starts one kilometer or mile (`unitM`) on, or that far back if the finish is nearer. */
-export function getDuplicateDistanceM(route: Route, originalM: number, unitM: number): number {
-  return originalM + unitM <= route.distanceM ? originalM + unitM : Math.max(0, originalM - unitM);
-}

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SheetSurface } from '@/components/ui/SheetSurface';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import type { Cue, CueContent } from '@/src/plan/cue';
+import type { Cue } from '@/src/plan/cue';
 import type { DraftSource } from '@/src/plan/placing';
 import type { Plan } from '@/src/plan/plan';
 import type { Route } from '@/src/route/route';
@@ -28,7 +28,7 @@ interface CueEditorProps {
   route: Route;
   source: DraftSource;
   onClose: () => void;
-  onDuplicate: (content: CueContent, distanceM: number) => void;
+  onDuplicate: (cue: Cue) => void;
   onEditSeries: (seriesId: string) => void;
 }
 
@@ -56,11 +56,11 @@ export function CueEditor({
     });
   }
 
-  function duplicateCue() {
-    if (!draft.isDirty) return onDuplicate(draft.form.content, distanceM);
-    draft.saveCues((content) => {
+  function duplicateCue(cue: Cue) {
+    if (!draft.isDirty) return onDuplicate(cue);
+    draft.saveCues(([savedCue]) => {
       showToast('success', t('cueEditor.duplicated'));
-      onDuplicate(content, distanceM);
+      onDuplicate(savedCue);
     });
   }
 
@@ -111,7 +111,10 @@ export function CueEditor({
           draft={draft}
           onSave={saveAndClose}
           storedCueActions={
-            storedCue && { onDelete: () => deleteCue(storedCue), onDuplicate: duplicateCue }
+            storedCue && {
+              onDelete: () => deleteCue(storedCue),
+              onDuplicate: () => duplicateCue(storedCue),
+            }
           }
         />
       </SheetSurface>

@@ -1,7 +1,7 @@
 import { useCueForm } from '@/components/cue/form/useCueForm';
 import { useEditPlan } from '@/hooks/usePlans';
 import { useServices } from '@/hooks/useRuntime';
-import type { CueContent } from '@/src/plan/cue';
+import type { Cue } from '@/src/plan/cue';
 import { removeCue, upsertCues } from '@/src/plan/cueEdits';
 import { createPlacedCues, type DraftSource, findCrowdedCue } from '@/src/plan/placing';
 import { MAX_CUE_COUNT, type Plan } from '@/src/plan/plan';
@@ -32,11 +32,11 @@ export function useCueDraft(
   const capacity = MAX_CUE_COUNT - otherCues.length;
   const isOverLimit = placements.length > capacity;
 
-  function saveCues(onSaved: (savedContent: CueContent) => void) {
+  function saveCues(onSaved: (cues: readonly Cue[]) => void) {
     void form.submit((savedContent) => {
       const cues = createPlacedCues(route, placements, savedContent, storedCue?.seriesId ?? null);
       mutate((current) => form.applyBulkEdit(upsertCues(current, cues), savedContent), {
-        onSuccess: () => onSaved(savedContent),
+        onSuccess: () => onSaved(cues),
       });
     });
   }

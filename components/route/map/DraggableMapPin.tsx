@@ -4,12 +4,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { RouteCursor } from '@/src/route/cursor';
-import { getPlanePoint, getVisibleBounds, isInBounds } from '@/src/route/display/camera';
+import { getPlanePoint } from '@/src/route/display/camera';
 import { getRoutePlane, unprojectPoint } from '@/src/route/plane';
 import type { DraggablePin } from '@/src/services/routeMap';
 import { applyOpacity, cueKindColors, radii } from '@/src/theme';
 
-import { DRAGGABLE_PIN_SIZE, type Scene } from './scene';
+import { DRAGGABLE_PIN_SIZE } from './mapLayout';
+import type { Scene } from './scene';
+import { usePinInView } from './usePinInView';
 import { CuePin } from '../pins/CuePin';
 
 interface DraggableMapPinProps extends DraggablePin {
@@ -22,13 +24,7 @@ export function DraggableMapPin({ scene, cursor, kind, radiusM, onDrag }: Dragga
   const { drawn, live, animateTo } = scene.viewport;
   const color = cueKindColors[kind];
 
-  useEffect(() => {
-    const visibleBounds = getVisibleBounds(drawn, size);
-    return cursor.state.subscribe(({ settledM }) => {
-      const point = getPlanePoint(route, settledM);
-      if (!isInBounds(visibleBounds, point)) animateTo({ ...drawn, ...point });
-    });
-  }, [animateTo, cursor, drawn, route, size]);
+  usePinInView(cursor, { route, camera: drawn, size, animateTo });
 
   // A gesture that is unmounted part-way is never finalized.
   useEffect(() => cursor.endDrag, [cursor]);

@@ -8,10 +8,8 @@ import type { MapMarks } from '@/src/route/display/mapMarks';
 import type { Size } from '@/src/route/display/path';
 import { colors } from '@/src/theme';
 
-import { ROUTE_LINE_WIDTH, type Scene } from './scene';
-
-/** Points north from the origin. */
-const ARROW_PATH = 'M0 -5L4.5 4L0 2L-4.5 4Z';
+import { ARROW_PATH, ROUTE_LINE_WIDTH } from './mapLayout';
+import type { Scene } from './scene';
 
 interface MapCanvasProps {
   scene: Scene;

@@ -1,13 +1,12 @@
 import { useDisplayUnits } from '@/hooks/useDisplayUnits';
-import { getPlanePoint, getVisibleBounds, isInBounds } from '@/src/route/display/camera';
-import { listFlags } from '@/src/route/display/flags';
-import { placeMapMarks } from '@/src/route/display/mapMarks';
+import { getVisibleBounds, isInBounds } from '@/src/route/display/camera';
 import type { RouteMapProps } from '@/src/services/routeMap';
 
 import { DistanceLabel } from './DistanceLabel';
 import { MapAnchor } from './MapAnchor';
 import { MapCanvas } from './MapCanvas';
-import { groupMapPins, MAP_PIN_SIZE, type Scene } from './scene';
+import { layOutMap, MAP_PIN_SIZE } from './mapLayout';
+import type { Scene } from './scene';
 import { Flag } from '../pins/Flag';
 import { PinButton } from '../pins/PinButton';
 import { PositionDot } from '../pins/PositionDot';
@@ -20,23 +19,17 @@ interface MapLayersProps extends Pick<RouteMapProps, 'cues' | 'positionM' | 'onC
 
 /** Everything that is rendered for one camera: the line, its marks, the flags and the pins. */
 export function MapLayers({ scene, overscanPx, cues, positionM, onCuesPress }: MapLayersProps) {
-  const { distanceUnitM } = useDisplayUnits();
+  const { distanceUnitM: unitM } = useDisplayUnits();
   const { route, focusRange, size } = scene;
   const camera = scene.viewport.drawn;
   const canvasSize = { width: size.width + 2 * overscanPx, height: size.height + 2 * overscanPx };
-  const canvasBounds = getVisibleBounds(camera, canvasSize);
   const visibleBounds = getVisibleBounds(camera, size);
 
-  const groups = groupMapPins(route, cues, camera.metersPerPixel).filter(({ point }) =>
-    isInBounds(canvasBounds, point),
+  const { groups, flags, labels, arrows } = layOutMap(
+    { route, cues, focusRange, unitM },
+    camera,
+    canvasSize,
   );
-  const pinPoints = groups.map((group) => group.point);
-  const flags = listFlags(route, camera.metersPerPixel, pinPoints);
-  const { labels, arrows } = placeMapMarks(route, camera, canvasSize, {
-    unitM: distanceUnitM,
-    focusRange,
-    obstacles: [...pinPoints, ...flags.map((flag) => getPlanePoint(route, flag.distanceM))],
-  });
 
   return (
     <>

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 2,
   },
-  selected: { borderColor: colors.text, boxShadow: `0 0 0 2px ${colors.background}` },
+  selected: { borderColor: colors.text },
 });

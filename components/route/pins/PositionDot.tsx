@@ -1,12 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, radii } from '@/src/theme';
+import { applyOpacity, colors, radii, spacing } from '@/src/theme';
 
 export function PositionDot() {
-  return <View style={styles.dot} />;
+  return (
+    <View style={styles.halo}>
+      <View style={styles.dot} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  halo: {
+    padding: spacing.xs,
+    backgroundColor: applyOpacity(colors.accent, 0.25),
+    borderRadius: radii.pill,
+    pointerEvents: 'none',
+  },
   dot: {
     width: 16,
     height: 16,
@@ -14,7 +24,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     borderRadius: radii.pill,
     borderWidth: 3,
-    boxShadow: `0 0 0 4px ${applyOpacity(colors.accent, 0.25)}`,
-    pointerEvents: 'none',
   },
 });

@@ -6,10 +6,8 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useSettings';
-import { getTotalIntake } from '@/src/plan/fuel/intake';
-import { createSchedule } from '@/src/plan/pacing/schedule';
+import { summarizeFuel } from '@/src/plan/fuel/fuelSummary';
 import type { Plan } from '@/src/plan/plan';
-import { SECONDS_PER_UNIT } from '@/src/plan/units/conversion';
 import { hasElevation } from '@/src/route/elevation';
 import type { Route } from '@/src/route/route';
 import { colors, sizes } from '@/src/theme';
@@ -33,13 +31,9 @@ export function PlanFigures({ plan, route, onFuelPress }: PlanFiguresProps) {
     { label: t('common.descent'), value: formatChange(plan.descentM) },
   ];
 
-  const { carbohydrateG } = getTotalIntake(plan.cues);
-  const schedule = createSchedule(plan, route);
-  const carbohydrate = schedule
-    ? t('route.figures.perHour', {
-        amount: formatQuantity((carbohydrateG * SECONDS_PER_UNIT.h) / schedule.finishTimeS, 'g'),
-      })
-    : formatQuantity(carbohydrateG, 'g');
+  const { total, hourlyAverage } = summarizeFuel(plan, route);
+  const amount = formatQuantity((hourlyAverage ?? total).carbohydrateG, 'g');
+  const carbohydrate = hourlyAverage ? t('route.figures.perHour', { amount }) : amount;
 
   return (
     <Row style={styles.figures}>

@@ -8,7 +8,7 @@ import { getSeparation, type Size } from './path';
 import { getRoundStep, listMultiples } from './ticks';
 
 const MIN_LABEL_INTERVAL_PX = 70;
-const ARROW_INTERVAL_PX = 36;
+const ARROW_SLOTS_PER_LABEL = 4;
 const MIN_SPACING_PX = 44;
 const OBSTACLE_CLEARANCE_PX = 26;
 const HEADING_WINDOW_PX = 10;
@@ -75,7 +75,7 @@ export function placeMapMarks(
     ...mark,
     text: String(Number((mark.distanceM / unitM).toFixed(2))),
   }));
-  const arrows = placeEvery(ARROW_INTERVAL_PX * metersPerPixel, [
+  const arrows = placeEvery(labelStepM / ARROW_SLOTS_PER_LABEL, [
     ...obstacles,
     ...labels.map((label) => label.point),
   ]).map((mark) => ({

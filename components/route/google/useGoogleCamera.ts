@@ -1,0 +1,39 @@
+import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import type MapView from 'react-native-maps';
+import type { Region } from 'react-native-maps';
+
+import type { Camera } from '@/src/route/display/camera';
+import type { Size } from '@/src/route/display/path';
+import type { Route } from '@/src/route/route';
+import { ANIMATION_DURATION_MS } from '@/src/theme';
+
+import { fromRegion, toGoogleCamera } from './googleCamera';
+
+/** Tracks where the native map has come to rest, and moves it to `home` whenever that changes. */
+export function useGoogleCamera(
+  mapRef: RefObject<MapView | null>,
+  route: Route,
+  size: Size,
+  home: Camera,
+) {
+  const [camera, setCamera] = useState(home);
+  const [isReady, setIsReady] = useState(false);
+
+  function animateTo(target: Camera) {
+    mapRef.current?.animateCamera(toGoogleCamera(route, target), {
+      duration: ANIMATION_DURATION_MS,
+    });
+  }
+
+  const returnHome = useEffectEvent(() => animateTo(home));
+  useEffect(() => {
+    if (isReady) returnHome();
+  }, [isReady, home.x, home.y, home.metersPerPixel]);
+
+  function handleRegionChange(region: Region) {
+    // A map that has not been laid out yet covers no ground.
+    if (region.latitudeDelta > 0) setCamera(fromRegion(route, region, size));
+  }
+
+  return { camera, animateTo, handleRegionChange, handleReady: () => setIsReady(true) };
+}
