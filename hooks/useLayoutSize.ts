@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
+import type { Size } from '@/src/route/display/path';
 
 /** The last non-empty size of the view that receives `onLayout`; null before its first layout. */
 export function useLayoutSize() {

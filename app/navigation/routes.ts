@@ -1,16 +1,9 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CueContent } from '@/src/plan/cue';
+import type { CueTarget } from '@/src/plan/placing';
 
 type PlanParams = { planId: string };
-
-type CueEditorParams = PlanParams &
-  (
-    | { cueId: string }
-    // A new cue, with one distance for each pass that it is placed on.
-    | { distancesM: number[]; initialContent?: CueContent }
-  );
 
 export type HomeTabParams = {
   Plans: undefined;
@@ -22,7 +15,7 @@ export type RootStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   Import: undefined;
   PlanEditor: PlanParams;
-  CueEditor: CueEditorParams;
+  CueEditor: PlanParams & CueTarget;
   Goal: PlanParams;
   Series: PlanParams & { seriesId?: string };
   Waypoints: PlanParams;

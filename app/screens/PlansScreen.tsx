@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useStartImport } from '@/hooks/useIncomingFiles';
 import { usePlanEntries } from '@/hooks/usePlans';
+import { useAddSamplePlan } from '@/hooks/useSamplePlan';
 import { spacing } from '@/src/theme';
 
 export function PlansScreen() {
@@ -23,6 +24,7 @@ export function PlansScreen() {
   const startImport = useStartImport(() => navigation.navigate('Import'));
 
   const openPlan = (planId: string) => navigation.navigate('PlanEditor', { planId });
+  const addSamplePlan = useAddSamplePlan(openPlan);
   const isEmpty = entries?.length === 0;
   const importButton = (
     <Button
@@ -53,6 +55,11 @@ export function PlansScreen() {
         <ScrollContent>
           <EmptyState icon="map" title={t('plans.empty.title')} message={t('plans.empty.message')}>
             {importButton}
+            <Button
+              label={t('plans.trySample')}
+              isBusy={addSamplePlan.isPending}
+              onPress={addSamplePlan.mutate}
+            />
           </EmptyState>
         </ScrollContent>
       )}

@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { writeGpx } from '@/src/export/gpx/writeGpx';
+import { createSamplePlan } from '@/src/plan/sample/samplePlan';
+import { createSampleRoute } from '@/src/plan/sample/sampleRoute';
+
+import { useRuntime } from './useRuntime';
+
+export function useAddSamplePlan(onAdded: (planId: string) => void) {
+  const { planRepository, services } = useRuntime();
+  return useMutation({
+    async mutationFn() {
+      const route = createSampleRoute();
+      const plan = createSamplePlan(
+        route,
+        services.createId,
+        new Date(services.clock.getNowMs()).toISOString(),
+      );
+      const gpx = writeGpx({ plan: { ...plan, cues: [] }, route, units: 'metric' });
+      await planRepository.add(plan, {
+        route,
+        waypoints: [],
+        gpxBytes: new TextEncoder().encode(gpx),
+      });
+      return plan.id;
+    },
+    onSuccess: onAdded,
+  });
+}
