@@ -8,6 +8,7 @@ import { createPersistedStore } from '../persistedStore';
 import { createSimulatedLink, type WatchRequest } from './link';
 import { createPlanLibrary } from './planLibrary';
 import { INITIAL_WATCH_STATE } from './state';
+import { createWatchTracker } from './tracker';
 
 const NO_METRICS = { road_run: [], trail_run: [], hike: [], cycle: [] };
 
@@ -22,9 +23,10 @@ const INITIAL_REPORT: WatchReport = {
 export type WatchSimulator = ReturnType<typeof createWatchSimulator>;
 
 /** A watch with the Cueline app. It has no access to the phone's plans, only to what it is sent. */
-export function createWatchSimulator(clock: Clock, _gps: GpsSimulator) {
+export function createWatchSimulator(clock: Clock, gps: GpsSimulator) {
   const state = createPersistedStore('watch', INITIAL_WATCH_STATE);
   const library = createPlanLibrary();
+  const tracker = createWatchTracker(clock, gps, library);
   const link = createSimulatedLink(clock, state, INITIAL_REPORT, handleRequest);
 
   function handleRequest({ type, plan }: WatchRequest): WatchAck | null {
@@ -41,21 +43,26 @@ export function createWatchSimulator(clock: Clock, _gps: GpsSimulator) {
   }
 
   function publishReport(): void {
+    const session = tracker.getRunningSession();
     link.publishReport({
       version: PROTOCOL_VERSION,
       reportedAtMs: clock.getNowMs(),
       plans: library.listInstalledPlans(),
       supportedMetrics: state.getState().supportsMetricAlerts ? METRICS_BY_ACTIVITY : NO_METRICS,
-      session: null,
+      session: session && { planId: session.planId, startedAtMs: session.startedAtMs },
     });
   }
 
   state.subscribe(publishReport);
   library.state.subscribe(publishReport);
+  tracker.state.subscribe(({ session }, previousState) => {
+    if (session?.endedAtMs !== previousState.session?.endedAtMs) publishReport();
+  });
 
   return {
     state,
     library,
+    tracker,
     watchLink: link.watchLink,
 
     pairNewWatch(): void {

@@ -1,5 +1,6 @@
-import type { Clock } from '@/src/services/clock';
+import type { CancelTimer, Clock } from '@/src/services/clock';
 import type { StoreApi } from 'zustand/vanilla';
+
 
 import { createPersistedStore } from '../persistedStore';
 import type { WatchSimulatorState } from './state';
@@ -12,6 +13,7 @@ export function createMessageQueue<Message>(
   deliverMessage: (message: Message) => void,
 ) {
   const queue = createPersistedStore<{ messages: readonly Message[] }>(name, { messages: [] });
+  let cancelFlush: CancelTimer | undefined;
 
   function flushMessages(): void {
     const { status, response } = watchState.getState();
@@ -22,7 +24,8 @@ export function createMessageQueue<Message>(
   }
 
   function scheduleFlush(): void {
-    clock.startTimer(watchState.getState().roundTripMs / 2, flushMessages);
+    cancelFlush?.();
+    cancelFlush = clock.startTimer(watchState.getState().roundTripMs / 2, flushMessages);
   }
 
   scheduleFlush();

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { ActiveFace } from './ActiveFace';
+import { CardFace } from './CardFace';
+import { FinishedFace } from './FinishedFace';
+import { MessageFace } from './MessageFace';
+import { PlansFace } from './PlansFace';
+import { ReadyFace } from './ReadyFace';
+import type { WatchSimulator } from '../../standIns/watch';
+
+export function WatchFace({ watch: { state, library, tracker } }: { watch: WatchSimulator }) {
+  const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
+  const { status } = useStore(state);
+  const { session, cards } = useStore(tracker.state);
+  const payloads = useStore(library.state).plans.map((plan) => plan.payload);
+  const payload = payloads.find(({ planId }) => planId === (session?.planId ?? selectedPlanId));
+
+  if (!session && status !== 'ready') {
+    const title = status === 'app_not_installed' ? 'No Cueline app' : 'Not paired';
+    return <MessageFace icon="unlink" title={title} message="Set the link to Paired." />;
+  }
+  if (!payload) return <PlansFace payloads={payloads} onSelect={setSelectedPlanId} />;
+  if (!session) {
+    return (
+      <ReadyFace
+        payload={payload}
+        onBack={() => setSelectedPlanId(null)}
+        onStart={() => {
+          tracker.startSession(payload.planId);
+          setSelectedPlanId(null);
+        }}
+      />
+    );
+  }
+  if (cards.length > 0)
+    return <CardFace delivery={cards[0].delivery} onDismiss={tracker.dismissCard} />;
+  if (session.endedAtMs === null) {
+    return (
+      <ActiveFace
+        payload={payload}
+        engineState={session.engineState}
+        onStop={tracker.stopSession}
+      />
+    );
+  }
+  return <FinishedFace payload={payload} session={session} onDone={tracker.dismissSummary} />;
+}
