@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useIsGuiding } from '@/hooks/useGuidance';
 
 interface DeletePlanDialogProps {
+  planId: string;
   planName: string;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function DeletePlanDialog({ planName, onConfirm, onCancel }: DeletePlanDialogProps) {
+export function DeletePlanDialog({ planId, planName, onConfirm, onCancel }: DeletePlanDialogProps) {
   const { t } = useTranslation();
+  const isGuiding = useIsGuiding(planId);
   return (
     <ConfirmDialog
       title={t('plans.delete.title', { name: planName })}
-      message={t('plans.delete.message')}
+      message={t(isGuiding ? 'plans.delete.messageWhileGuiding' : 'plans.delete.message')}
       confirmLabel={t('common.delete')}
       isDestructive
       onConfirm={onConfirm}

@@ -55,6 +55,7 @@ export function PlanList({ entries, onOpenPlan }: PlanListProps) {
       />
       {entryToDelete && (
         <DeletePlanDialog
+          planId={entryToDelete.id}
           planName={getName(entryToDelete)}
           onConfirm={() => confirmDeletion(entryToDelete.id)}
           onCancel={() => setEntryToDelete(null)}

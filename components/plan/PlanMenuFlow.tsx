@@ -64,7 +64,12 @@ export function PlanMenuFlow({
       {overlayName === 'Rename' && <RenameSheet plan={plan} onClose={onClose} />}
       {overlayName === 'Activity' && <ActivitySheet plan={plan} onClose={onClose} />}
       {overlayName === 'Delete' && (
-        <DeletePlanDialog planName={plan.name} onConfirm={handleDelete} onCancel={onClose} />
+        <DeletePlanDialog
+          planId={plan.id}
+          planName={plan.name}
+          onConfirm={handleDelete}
+          onCancel={onClose}
+        />
       )}
     </ModalHost>
   );
