@@ -31,6 +31,15 @@ function SendToWatch({ plan, route }: LoadedPlan) {
   const sendPlan = useSendToWatch(plan, route);
   const params = { planId: plan.id };
 
+  const renderPhoneGuidanceButton = (variant: 'filled' | 'tinted') => (
+    <Button
+      label={t('watch.startPhoneGuidance')}
+      icon="play"
+      variant={variant}
+      onPress={() => navigation.replace('Readiness', params)}
+    />
+  );
+
   return (
     <Screen>
       <Header title={t('watch.title')} subtitle={plan.name} />
@@ -42,9 +51,10 @@ function SendToWatch({ plan, route }: LoadedPlan) {
               plan={plan}
               onEditMetricAlert={() => navigation.navigate('MetricAlert', params)}
             />
-            {status.type === 'on_watch' && <RaceDaySteps />}
+            {status.type !== 'failed' && <RaceDaySteps />}
           </ScrollContent>
           <Footer>
+            {status.type === 'failed' && renderPhoneGuidanceButton('tinted')}
             <TransferButton status={status} onSend={sendPlan} onDone={navigation.goBack} />
           </Footer>
         </>
@@ -53,14 +63,7 @@ function SendToWatch({ plan, route }: LoadedPlan) {
           <ScrollContent>
             <WatchUnavailable status={connection.status} />
           </ScrollContent>
-          <Footer>
-            <Button
-              label={t('watch.startPhoneGuidance')}
-              icon="play"
-              variant="filled"
-              onPress={() => navigation.replace('Readiness', params)}
-            />
-          </Footer>
+          <Footer>{renderPhoneGuidanceButton('filled')}</Footer>
         </>
       )}
     </Screen>

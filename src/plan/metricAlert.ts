@@ -24,10 +24,9 @@ export const BOUND_LIMITS: Record<Metric, { min: number; max: number }> = {
   cadence: { min: 20, max: 250 },
 };
 
-export interface MetricBounds {
-  readonly low: number | null;
-  readonly high: number | null;
-}
+export const BOUND_NAMES = ['low', 'high'] as const;
+
+type MetricBounds = Record<(typeof BOUND_NAMES)[number], number | null>;
 
 export function isWithinLimits(metric: Metric, bound: number): boolean {
   return bound >= BOUND_LIMITS[metric].min && bound <= BOUND_LIMITS[metric].max;

@@ -24,7 +24,7 @@ import {
 } from './syncLog';
 import { getWatchStatus, type WatchSyncState } from './watchStatus';
 
-export const ACK_TIMEOUT_MS = 60_000;
+const ACK_TIMEOUT_MS = 60_000;
 
 interface Dependencies {
   services: Pick<Services, 'clock' | 'createId' | 'keyValueStore' | 'planStore' | 'watchLink'>;

@@ -50,7 +50,7 @@ test('send to watch', async ({ page }) => {
 test('metric alert', async ({ page }) => {
   const { plan } = await seedSamplePlan(page, { metricAlert: PACE_ALERT });
   await navigateTo(page, 'MetricAlert', { planId: plan.id });
-  await captureState(page, 'Target pace', 'metric-pace');
+  await captureState(page, '10:30–12:30', 'metric-pace');
 
   await fillMetricBounds(page, '10:30', '');
   await captureScreen(page, 'metric-one-bound');
@@ -62,7 +62,7 @@ test('metric alert', async ({ page }) => {
 test('metric alert after a change of activity', async ({ page }) => {
   const { plan } = await seedSamplePlan(page, { activity: 'cycle', metricAlert: PACE_ALERT });
   await navigateTo(page, 'MetricAlert', { planId: plan.id });
-  await captureState(page, 'No range yet', 'metric-hidden');
+  await captureState(page, 'No range', 'metric-hidden');
 
   await page.getByRole('radio', { name: 'Power' }).tap();
   await fillMetricBounds(page, '250', '200');

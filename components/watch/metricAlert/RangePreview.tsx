@@ -1,44 +1,48 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { IconAvatar } from '@/components/ui/IconAvatar';
-import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { MetricAlertForm } from '@/hooks/useMetricAlertForm';
+import { BOUND_NAMES } from '@/src/plan/metricAlert';
 import { colors, spacing } from '@/src/theme';
-import { formatRange } from '@/src/watch/metricAlert/notation';
+import { formatRange, getWording } from '@/src/watch/metricAlert/notation';
 
-import { metricIcons } from './metricIcons';
-import { ZoneBar } from './ZoneBar';
+import { ZoneGauge } from './ZoneGauge';
 
 export function RangePreview({ form: { metric, range, notation } }: { form: MetricAlertForm }) {
   const { t } = useTranslation();
+  const targetColor = range ? colors.success : colors.border;
+  // A side with no bound is part of the target.
+  const sides = BOUND_NAMES.map((name) =>
+    range && range[name] !== null
+      ? { name, label: t(`metricAlert.${getWording(metric)}.${name}.zone`), color: colors.warning }
+      : { name, label: t('metricAlert.noLimit'), color: null },
+  );
+
   return (
     <Card style={styles.card}>
-      <Row style={styles.headline}>
-        <IconAvatar icon={metricIcons[metric]} size={52} />
-        <View accessible style={layout.fill}>
-          <Text variant="caption" color={colors.muted}>
-            {t(`metricAlert.target.${metric}`)}
+      <ZoneGauge
+        lowColor={sides[0].color ?? targetColor}
+        targetColor={targetColor}
+        highColor={sides[1].color ?? targetColor}
+      >
+        <Text variant="title" color={range ? colors.text : colors.placeholder} isCentered>
+          {range ? formatRange(range, notation) : t('metricAlert.noRange')}
+        </Text>
+        <Text variant="strong" color={colors.muted} isCentered>
+          {notation.unit}
+        </Text>
+      </ZoneGauge>
+      <Row aria-hidden style={styles.sideLabels}>
+        {sides.map(({ name, label, color }) => (
+          <Text key={name} variant="micro" color={color ?? colors.muted}>
+            {label}
           </Text>
-          {range ? (
-            <Text variant="title">
-              {formatRange(range, notation)}{' '}
-              <Text variant="strong" color={colors.muted}>
-                {notation.unit}
-              </Text>
-            </Text>
-          ) : (
-            <Text variant="title" color={colors.placeholder}>
-              {t('metricAlert.noRange')}
-            </Text>
-          )}
-        </View>
+        ))}
       </Row>
-      <ZoneBar metric={metric} bounds={range ?? { low: null, high: null }} />
-      <Text variant="caption" color={colors.muted}>
+      <Text variant="caption" color={colors.muted} isCentered>
         {t('metricAlert.explanation')}
       </Text>
     </Card>
@@ -46,6 +50,12 @@ export function RangePreview({ form: { metric, range, notation } }: { form: Metr
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  headline: { gap: 12 },
+  card: { paddingTop: spacing.lg, gap: spacing.sm },
+  sideLabels: {
+    width: '100%',
+    maxWidth: 284,
+    alignSelf: 'center',
+    justifyContent: 'space-between',
+    marginBottom: spacing.sm,
+  },
 });

@@ -20,13 +20,13 @@ export function WorkoutHandoff({ watch }: { watch: WatchSimulator }) {
   if (!plan) return null;
 
   const { activity, metricAlert } = plan.payload;
-  const alertText = supportsMetricAlerts && metricAlert ? metricAlert.text : 'no metric alert';
+  const alertText = supportsMetricAlerts && metricAlert ? metricAlert.text : 'No metric alert';
   return (
     <div className="watch-workout" role="note" aria-label="Workout">
       <Icon name="fitness" size={22} color={colors.success} />
       <span>
-        <small>Opened in the Workout app</small>
-        {WORKOUT_TYPES[activity]} · {alertText}
+        <small>The Workout app opens {WORKOUT_TYPES[activity]}</small>
+        {alertText}
       </span>
     </div>
   );

@@ -5,11 +5,10 @@
   gap: 5px;
   box-sizing: border-box;
   height: 100%;
-  padding: 10px 6px;
+  padding: 18px 14px;
   overflow-y: auto;
   overflow-wrap: anywhere;
   scrollbar-width: none;
-  border: 8px solid #000;
   border-radius: 54px;
   background: #000;
   font-size: 13px;
@@ -28,6 +27,7 @@
   display: grid;
   flex-grow: 1;
   place-content: center;
+  justify-items: center;
   gap: 3px;
   text-align: center;
 }
@@ -86,7 +86,7 @@
 }
 .watch .watch-screen .watch-corner {
   position: absolute;
-  left: 8px;
+  left: 16px;
   display: grid;
   place-content: center;
   width: 28px;
