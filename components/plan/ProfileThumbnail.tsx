@@ -3,17 +3,20 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { ProfileCurve } from '@/components/route/profile/ProfileCurve';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { getThumbnailRoute, type Plan } from '@/src/plan/plan';
+import { getThumbnailRoute, type RouteThumbnail } from '@/src/plan/plan';
 import { getElevationRange, getProfileY } from '@/src/route/display/profile';
 import { getElevationAt } from '@/src/route/elevation';
 import { clamp } from '@/src/route/math';
 import { getFullRange, getRangeFraction } from '@/src/route/range';
+import type { PinnedCue } from '@/src/services/routeMap';
 import { cueKindColors } from '@/src/theme';
 
 const HEIGHT = 48;
 const DOT_RADIUS = 4;
 
-export function ProfileThumbnail({ plan }: { plan: Plan }) {
+type ThumbnailPlan = RouteThumbnail & { cues: readonly PinnedCue[] };
+
+export function ProfileThumbnail({ plan }: { plan: ThumbnailPlan }) {
   const { size, onLayout } = useLayoutSize();
   return (
     <View aria-hidden onLayout={onLayout} style={{ height: HEIGHT }}>
@@ -22,7 +25,7 @@ export function ProfileThumbnail({ plan }: { plan: Plan }) {
   );
 }
 
-function ThumbnailCanvas({ plan, width }: { plan: Plan; width: number }) {
+function ThumbnailCanvas({ plan, width }: { plan: ThumbnailPlan; width: number }) {
   const route = getThumbnailRoute(plan);
   const range = getFullRange(route);
   const elevationRange = getElevationRange(route, range);

@@ -72,6 +72,8 @@ export type RouteSummary = Pick<
   'distanceM' | 'ascentM' | 'descentM' | 'thumbnailElevationsM'
 >;
 
+export type RouteThumbnail = Pick<Plan, 'distanceM' | 'thumbnailElevationsM'>;
+
 export function summarizeRoute(route: Route): RouteSummary {
   const sampleSpacingM = route.distanceM / (THUMBNAIL_SAMPLE_COUNT - 1);
   const thumbnailElevationsM = Array.from({ length: THUMBNAIL_SAMPLE_COUNT }, (_, index) => {
@@ -82,7 +84,7 @@ export function summarizeRoute(route: Route): RouteSummary {
 }
 
 /** The thumbnail as a route for drawing a profile. Its coordinates are all zero. */
-export function getThumbnailRoute({ distanceM, thumbnailElevationsM }: RouteSummary): Route {
+export function getThumbnailRoute({ distanceM, thumbnailElevationsM }: RouteThumbnail): Route {
   const eleM = Float64Array.from(thumbnailElevationsM, (elevationM) => elevationM ?? NaN);
   const cumDistM = eleM.map((_, index) => (index / (eleM.length - 1)) * distanceM);
   const zeros = new Float64Array(eleM.length);
