@@ -1,62 +1,76 @@
+// Finds the athlete from one fix: on joining the route, after a leap and after a relocation.
 import { type Coordinate, getDistanceM } from '@/src/route/geo';
 import { getPoint, type Route } from '@/src/route/route';
 
-import { getMinOffsetM, MAX_OFFSET_M, scanPasses } from './candidates';
+import { type Candidate, getMinOffsetM, MAX_OFFSET_M, scanPasses } from './candidates';
 import { getJumpLengthM } from './costs';
 import type { Hypothesis } from './state';
 
+/** An athlete who joins the route within this distance has begun at the start. */
+export const START_ZONE_M = 100;
+/** One fix cannot tell passes apart whose offsets differ by less: a road's width plus noise. */
 const FIT_TOLERANCE_M = 25;
+/** Start pens lie within this radius of the start. */
 const START_AREA_RADIUS_M = 500;
+/** The start area's radius measured along a winding route. */
 const MAX_CLOSING_STRETCH_M = 750;
+/** A lap ends where the route returns to within this radius of the start. */
 const LAP_LINE_RADIUS_M = 50;
+/** A stated start that is further than this from every fit is disregarded. */
 const MAX_START_ERROR_M = 2000;
+/** A fit within this distance of the expected position rules out the other passes. */
 const CONFIRMATION_RANGE_M = 100;
-const OTHER_PASS_COST = 5;
+/** High enough that one fix can fire a cue, low enough that the direction of travel overrules it. */
+const OTHER_PASS_COST = 4;
 
-/** The distances, ascending, at which the route comes about as close to the fix as it ever does. */
-export function findFittingDistancesM(route: Route, fix: Coordinate): number[] {
+/** The passes that explain `fix` about as well as the nearest one does. */
+export function findFits(route: Route, fix: Coordinate): Candidate[] {
   const passes = scanPasses(route, fix);
   const maxOffsetM = getMinOffsetM(passes) + FIT_TOLERANCE_M;
-  return passes.filter(({ offsetM }) => offsetM <= maxOffsetM).map(({ distanceM }) => distanceM);
+  return passes.filter(({ offsetM }) => offsetM <= maxOffsetM);
 }
 
+/** True if `fix` is near the start and fits only later parts of the route that lead past it. */
 export function isBeforeStart(route: Route, fix: Coordinate): boolean {
   const start = getPoint(route, 0);
   const startOffsetM = getDistanceM(start, fix);
   if (startOffsetM > START_AREA_RADIUS_M) return false;
-  const lapEnds = scanPasses(route, start).filter(({ offsetM }) => offsetM <= LAP_LINE_RADIUS_M);
-  const fitsM = findFittingDistancesM(route, fix);
-  return (
-    fitsM.length > 0 &&
-    fitsM.every((fitM) => {
-      const remainingM =
-        (lapEnds.find(({ distanceM }) => distanceM >= fitM) ?? route).distanceM - fitM;
-      return (
-        (remainingM < Math.min(fitM, MAX_CLOSING_STRETCH_M) && fitM > 100) ||
-        (startOffsetM <= MAX_OFFSET_M && fitM > START_AREA_RADIUS_M)
-      );
-    })
+
+  const lapEndsM = scanPasses(route, start)
+    .filter(({ offsetM }) => offsetM <= LAP_LINE_RADIUS_M)
+    .map(({ distanceM }) => distanceM);
+  const isClosingStretch = ({ distanceM }: Candidate) => {
+    const remainingM = (lapEndsM.find((endM) => endM >= distanceM) ?? route.distanceM) - distanceM;
+    return distanceM > START_ZONE_M && remainingM < Math.min(distanceM, MAX_CLOSING_STRETCH_M);
+  };
+  const isBesideStartLine = ({ distanceM }: Candidate) =>
+    startOffsetM <= MAX_OFFSET_M && distanceM > MAX_CLOSING_STRETCH_M;
+  const fits = findFits(route, fix);
+  return fits.length > 0 && fits.every((fit) => isClosingStretch(fit) || isBesideStartLine(fit));
+}
+
+/** `statedM` if a fit supports it, and otherwise 0, which selects the earliest pass. */
+export function resolveStartM(statedM: number, fits: readonly Candidate[]): number {
+  const isSupported = fits.some(
+    ({ distanceM }) => Math.abs(distanceM - statedM) <= MAX_START_ERROR_M,
   );
+  return isSupported ? statedM : 0;
 }
 
-export function resolveStartM(statedM: number, fitsM: readonly number[]): number {
-  return fitsM.some((fitM) => Math.abs(fitM - statedM) <= MAX_START_ERROR_M) ? statedM : 0;
-}
-
+/** Ranks `fits`, which must not be empty, by their distance along the route from `expectedM`. */
 export function createHypotheses(
-  fitsM: readonly number[],
+  fits: readonly Candidate[],
   expectedM: number,
   joinedAtM: number | null,
 ): Hypothesis[] {
-  const rankedM = [...fitsM].sort(
-    (a, b) => getJumpLengthM(expectedM, a) - getJumpLengthM(expectedM, b),
-  );
-  const isConfirmed = Math.abs(rankedM[0] - expectedM) <= CONFIRMATION_RANGE_M;
-  return rankedM.slice(0, isConfirmed ? 1 : 8).map((distanceM, rank) => ({
+  const getErrorM = ({ distanceM }: Candidate) => getJumpLengthM(distanceM - expectedM);
+  const ranked = [...fits].sort((a, b) => getErrorM(a) - getErrorM(b));
+  const retained = getErrorM(ranked[0]) <= CONFIRMATION_RANGE_M ? [ranked[0]] : ranked;
+  return retained.map(({ distanceM, offsetM }, rank) => ({
     distanceM,
+    offsetM,
     cost: rank * OTHER_PASS_COST,
     minDistanceM: Math.min(distanceM, joinedAtM ?? distanceM),
     maxDistanceM: distanceM,
-    isMatched: true,
   }));
 }

@@ -1,63 +1,88 @@
+// The motion and noise model. A cost is a negative log-likelihood: 3 more is 20 times less likely.
+import { clamp } from '@/src/route/math';
+
+import type { Candidate } from './candidates';
 import type { Hypothesis } from './state';
 
-const OFFSET_SCALE_M = 15;
-const OFFSET_WEIGHT = 1;
-const MIN_TRAVEL_SCALE_M = 8;
-const TRAVEL_SCALE_RATIO = 0.3;
+/** Travel along the route is uncertain by this much, plus a fraction of its length. */
+const MIN_TRAVEL_SCALE_M = 10;
+/** How much pace typically varies over a tunnel. */
+const TRAVEL_SCALE_RATIO = 0.25;
+/** Skipping 100 m then costs about 7, and a 400 m lap 13: unlikely, but never impossible. */
 const TRAVEL_WEIGHT = 2;
-const UNEXPECTED_SPEED_COST = 3;
+/** The most that travelling less than predicted costs, since the athlete may have stopped. */
+const STOP_COST = 3;
+/** Turning back is rare, so on a two-way path the leg that runs forward wins. */
 const REVERSAL_COST = 3;
-const BACKTRACK_COST = 0.5;
+/** `REVERSAL_COST` accrues over this distance, so that jitter pays little of it. */
+const REVERSAL_DISTANCE_M = 15;
+/** Going back for a dropped glove must stay cheaper than a jump to the opposite leg. */
+const BACKTRACK_COST_PER_M = 0.035;
+/** An athlete who goes back further than this has more likely turned early. */
 const MAX_BACKTRACK_M = 200;
-const LONG_BACKTRACK_COST = 2;
+const LONG_BACKTRACK_COST_PER_M = 0.2;
+/** Shortcuts lead ahead, so a jump back counts as this many times its length. */
 const BACKWARD_JUMP_FACTOR = 3;
 
+/** What the fixes say about the athlete's movement since the last update. */
 export interface Movement {
-  readonly displacementM: number;
-  readonly expectedM: number;
+  /** Straight-line distance. */
+  readonly directM: number;
+  /** Distance along the route that may have been covered unseen, in a gap or around a turn. */
+  readonly unobservedM: number;
+  /** Distance covered at the learned speed since the previous fix. */
+  readonly predictedM: number;
+  /** Expected position error of the fix. */
+  readonly noiseM: number;
 }
 
+/** Heavy-tailed, so that a single large error cannot eliminate a hypothesis. */
 function getCauchyCost(error: number, scale: number): number {
   const ratio = error / scale;
   return Math.log(1 + ratio * ratio);
 }
 
-export function getOffsetCost(offsetM: number): number {
-  return OFFSET_WEIGHT * getCauchyCost(offsetM, OFFSET_SCALE_M);
+function getTravelErrorCost(errorM: number, travelM: number): number {
+  const scaleM = MIN_TRAVEL_SCALE_M + TRAVEL_SCALE_RATIO * travelM;
+  return errorM > 0 ? TRAVEL_WEIGHT * getCauchyCost(errorM, scaleM) : 0;
 }
 
-function getTravelCost(travelM: number, expectedM: number): number {
-  const scaleM = MIN_TRAVEL_SCALE_M + TRAVEL_SCALE_RATIO * expectedM;
-  return TRAVEL_WEIGHT * getCauchyCost(travelM - expectedM, scaleM);
+function getTravelCost(advanceM: number, { directM, unobservedM, predictedM }: Movement): number {
+  const reachM = Math.max(directM, unobservedM);
+  const excessM =
+    advanceM >= 0 ? advanceM - reachM : getJumpLengthM(Math.min(0, advanceM + directM));
+  const shortfallCost = getTravelErrorCost(predictedM - Math.abs(advanceM), predictedM);
+  return getTravelErrorCost(excessM, reachM) + Math.min(shortfallCost, STOP_COST);
 }
 
-export function getJumpLengthM(fromM: number, toM: number): number {
-  return toM >= fromM ? toM - fromM : BACKWARD_JUMP_FACTOR * (fromM - toM);
+function getReversalCost(backtrackM: number): number {
+  return REVERSAL_COST * clamp(backtrackM / REVERSAL_DISTANCE_M, 0, 1);
 }
 
-export function getTransitionCost(
-  from: Hypothesis,
-  toM: number,
-  displacementM: number,
-  predictedM: number,
-): number {
-  const advanceM = toM - from.distanceM;
-  const expectedM = Math.max(displacementM, predictedM);
-  const directCost =
-    getTravelCost(Math.abs(advanceM), displacementM) +
-    (expectedM > displacementM
-      ? Math.min(UNEXPECTED_SPEED_COST, getTravelCost(displacementM, expectedM))
-      : 0);
-  if (advanceM >= 0)
-    return expectedM > displacementM
-      ? Math.min(directCost, getTravelCost(advanceM, expectedM))
-      : directCost;
-  let cost = BACKTRACK_COST;
-  if (from.maxDistanceM - toM > MAX_BACKTRACK_M) cost = LONG_BACKTRACK_COST;
-  const depth = (m: number) => Math.min(1, (from.maxDistanceM - m) / 15);
+function getBacktrackCost(from: Hypothesis, to: Candidate, { directM }: Movement): number {
+  const retreatM = from.distanceM - to.distanceM;
+  if (retreatM <= 0) return 0;
+  const backtrackM = from.maxDistanceM - to.distanceM;
+  const costPerM = backtrackM > MAX_BACKTRACK_M ? LONG_BACKTRACK_COST_PER_M : BACKTRACK_COST_PER_M;
+  const reversalCost = getReversalCost(backtrackM) - getReversalCost(backtrackM - retreatM);
+  return reversalCost + costPerM * Math.min(retreatM, directM);
+}
+
+/** GPS error drifts slowly, so a changing offset means crossing a pass rather than following it. */
+function getOffsetCost(from: Hypothesis, to: Candidate, { noiseM }: Movement): number {
+  const driftM = to.offsetM - (from.offsetM ?? to.offsetM);
+  return getCauchyCost(to.offsetM, noiseM) + getCauchyCost(driftM, noiseM);
+}
+
+/** The length of a jump by `advanceM` along the route, weighted by its direction. */
+export function getJumpLengthM(advanceM: number): number {
+  return advanceM >= 0 ? advanceM : -BACKWARD_JUMP_FACTOR * advanceM;
+}
+
+export function getTransitionCost(from: Hypothesis, to: Candidate, movement: Movement): number {
   return (
-    directCost +
-    cost * Math.min(3, -advanceM / 15) +
-    REVERSAL_COST * (depth(toM) - depth(from.distanceM))
+    getTravelCost(to.distanceM - from.distanceM, movement) +
+    getBacktrackCost(from, to, movement) +
+    getOffsetCost(from, to, movement)
   );
 }

@@ -1,6 +1,6 @@
-import { getDistanceM } from '@/src/route/geo';
+import { type Coordinate, getDistanceM } from '@/src/route/geo';
 
-import type { EngineState, TimedCoordinate } from './state';
+import type { EngineState, UsableFix } from './state';
 
 const MAX_ACCURACY_M = 50;
 /** A bicycle on an alpine descent. Anything faster is a GPS spike or a simulated location. */
@@ -8,26 +8,36 @@ const MAX_SPEED_MPS = 30;
 /** Displacement between consecutive fixes that noise alone can cause. */
 const MAX_JITTER_M = 30;
 
-export interface Fix extends Readonly<TimedCoordinate> {
+export interface Fix extends Coordinate {
+  readonly timeMs: number;
   /** Horizontal accuracy. Platforms report an unknown one as null, zero or a negative number. */
   readonly accuracyM: number | null;
 }
 
-export function isUsableFix({ timeMs, lat, lon, accuracyM }: Fix): boolean {
+export function toUsableFix({ timeMs, lat, lon, accuracyM }: Fix): UsableFix | null {
   const isAccurate = accuracyM !== null && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
-  return isAccurate && Number.isFinite(timeMs) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  const isValid = Number.isFinite(timeMs) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  return isAccurate && isValid ? { timeMs, lat, lon, accuracyM } : null;
 }
 
-export function getElapsedS(from: TimedCoordinate, to: TimedCoordinate): number {
+export function isUsableFix(fix: Fix): boolean {
+  return toUsableFix(fix) !== null;
+}
+
+export function isNewFix({ activeSinceMs, lastFix }: EngineState, { timeMs }: UsableFix): boolean {
+  return timeMs >= activeSinceMs && (lastFix === null || timeMs > lastFix.timeMs);
+}
+
+export function getElapsedS(from: UsableFix, to: UsableFix): number {
   return (to.timeMs - from.timeMs) / 1000;
 }
 
-function isReachable(from: TimedCoordinate, to: TimedCoordinate): boolean {
+function isReachable(from: UsableFix, to: UsableFix): boolean {
   return getDistanceM(from, to) <= MAX_JITTER_M + MAX_SPEED_MPS * getElapsedS(from, to);
 }
 
 /** The value of `outlierCount` after `fix`: 0 if the athlete can have moved to it. */
-export function countOutliers(state: EngineState, fix: TimedCoordinate): number {
+export function countOutliers(state: EngineState, fix: UsableFix): number {
   const { lastFix, lastAcceptedFix, outlierCount } = state;
   if (!lastFix || !lastAcceptedFix) return 0;
   const agreesWithLastOutlier =

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-const timedCoordinateSchema = z.object({ timeMs: z.number(), lat: z.number(), lon: z.number() });
+const usableFixSchema = z.object({
+  timeMs: z.number(),
+  lat: z.number(),
+  lon: z.number(),
+  accuracyM: z.number(),
+});
 
 const statusSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('waiting') }),
@@ -19,18 +24,17 @@ const hypothesisSchema = z.object({
   /** The lowest and the highest `distanceM` on the path. */
   minDistanceM: z.number(),
   maxDistanceM: z.number(),
-  /** False if the path left the route at `distanceM` and has not returned. */
-  isMatched: z.boolean(),
+  /** Distance to the fix. Null if the path left the route at `distanceM` and has not returned. */
+  offsetM: z.number().nullable(),
 });
 
 const trackerSchema = z.object({
   /** Sorted by ascending cost. */
   hypotheses: z.array(hypothesisSchema).min(1),
   /** The fix that `hypotheses` were computed for. */
-  anchorFix: timedCoordinateSchema,
+  anchorFix: usableFixSchema,
   /** Exponentially decayed totals of forward movement. Their ratio is the learned speed. */
-  movingDistanceM: z.number(),
-  movingDurationS: z.number(),
+  odometer: z.object({ distanceM: z.number(), durationS: z.number() }),
 });
 
 const cueRecordSchema = z.object({
@@ -54,9 +58,9 @@ export const engineStateSchema = z.object({
   /** Time of Start or of the last Resume. Earlier fixes are ignored. */
   activeSinceMs: z.number(),
   /** The newest usable fix, which may be an outlier. */
-  lastFix: timedCoordinateSchema.nullable(),
+  lastFix: usableFixSchema.nullable(),
   /** The newest fix that was not an outlier. */
-  lastAcceptedFix: timedCoordinateSchema.nullable(),
+  lastAcceptedFix: usableFixSchema.nullable(),
   /** Number of consecutive outliers, up to `lastFix`, that agree with each other. */
   outlierCount: z.int(),
   /** Number of consecutive fixes, up to `lastFix`, that are off the route. */
@@ -64,7 +68,7 @@ export const engineStateSchema = z.object({
   tracker: trackerSchema.nullable(),
 });
 
-export type TimedCoordinate = z.infer<typeof timedCoordinateSchema>;
+export type UsableFix = z.infer<typeof usableFixSchema>;
 export type EngineStatus = z.infer<typeof statusSchema>;
 export type Hypothesis = z.infer<typeof hypothesisSchema>;
 export type Tracker = z.infer<typeof trackerSchema>;

@@ -1,120 +1,142 @@
+// An online Viterbi decoder whose states are the passes of the route near the fix, plus "off it".
 import { getDistanceM } from '@/src/route/geo';
+import { clamp } from '@/src/route/math';
 import { getPositionAt, type Route } from '@/src/route/route';
 
-import { createCandidate, MAX_OFFSET_M, scanPasses } from './candidates';
-import { getOffsetCost, getTransitionCost } from './costs';
+import { type Candidate, scanPasses } from './candidates';
+import { getTransitionCost, type Movement } from './costs';
 import { getElapsedS } from './fixes';
-import type { Hypothesis, TimedCoordinate, Tracker } from './state';
+import type { Hypothesis, Tracker, UsableFix } from './state';
 
-const UPDATE_DISTANCE_M = 15;
-const UNMATCHED_UPDATE_INTERVAL_S = 10;
-const DEPARTURE_COST = 6;
+/** Position error of even the best fix, since the route's own line is inexact too. */
+const MIN_NOISE_M = 15;
+/** Around a turn, the path between two updates is up to this many times their straight distance. */
+const MAX_DETOUR_RATIO = 3;
+/** Exceeds the offset cost at 150 m, so that progress follows an athlete on a parallel path. */
+const DEPARTURE_COST = 8;
+/** Paid for each update off the route. Lower than crossing a pass, higher than following one. */
 const UNMATCHED_COST = 3;
+/** Off the route, time alone causes an update, so that a stationary athlete is found again. */
+const UNMATCHED_UPDATE_INTERVAL_S = 10;
+/** Hysteresis, paid for each update: a lap that is drawn slightly closer must never take over. */
 const RIVAL_COST = 0.3;
-const SAME_PASS_RANGE_M = 40;
-const SAME_PASS_BEAM = 3;
-const MAX_COST = 40;
-const MAX_HYPOTHESIS_COUNT = 16;
-const AMBIGUITY_MARGIN = 2;
+/** A rival that costs less than this, about one seventh as likely as the best, is plausible. */
+const PLAUSIBLE_COST = 2;
+const MAX_HYPOTHESIS_COUNT = 6;
+/** Time constant of the learned speed: about the length of a long tunnel. */
 const SPEED_MEMORY_S = 150;
+/** Slower than the steepest climb. Stops are left out of the learned speed. */
 const MIN_MOVING_SPEED_MPS = 0.3;
 
-const GRID_SPACING_M = 5;
-const GRID_RANGE_M = 30;
-
-export function getLearnedSpeedMps({ movingDistanceM, movingDurationS }: Tracker): number | null {
-  return movingDurationS > 0 ? movingDistanceM / movingDurationS : null;
+/** Keeps the best hypotheses, with their costs made relative to the first. */
+function rankHypotheses(hypotheses: readonly Hypothesis[]): Hypothesis[] {
+  const ranked = [...hypotheses].sort((a, b) => a.cost - b.cost).slice(0, MAX_HYPOTHESIS_COUNT);
+  return ranked.map((hypothesis) => ({ ...hypothesis, cost: hypothesis.cost - ranked[0].cost }));
 }
 
-function isSamePass(a: Hypothesis, b: Hypothesis): boolean {
-  return Math.abs(a.distanceM - b.distanceM) <= SAME_PASS_RANGE_M;
+export function createTracker(hypotheses: readonly Hypothesis[], anchorFix: UsableFix): Tracker {
+  const odometer = { distanceM: 0, durationS: 0 };
+  return { hypotheses: rankHypotheses(hypotheses), anchorFix, odometer };
 }
 
-export function isAmbiguous([best, ...others]: readonly Hypothesis[]): boolean {
-  return others.some((other) => other.cost < AMBIGUITY_MARGIN && !isSamePass(best, other));
+export function getLearnedSpeedMps({ odometer }: Tracker): number | null {
+  return odometer.distanceM > 0 ? odometer.distanceM / odometer.durationS : null;
 }
 
-function pruneHypotheses(hypotheses: Hypothesis[]): Hypothesis[] {
-  const sorted = hypotheses.sort((a, b) => a.cost - b.cost);
-  const kept: Hypothesis[] = [];
-  for (const hypothesis of sorted) {
-    const cost = hypothesis.cost - sorted[0].cost;
-    if (cost > MAX_COST || kept.length === MAX_HYPOTHESIS_COUNT) break;
-    const isDominated = kept.some(
-      (other) =>
-        other.isMatched === hypothesis.isMatched &&
-        isSamePass(other, hypothesis) &&
-        cost - other.cost >= (other.isMatched ? SAME_PASS_BEAM : 0),
-    );
-    if (!isDominated) kept.push({ ...hypothesis, cost });
-  }
-  return kept;
+/** The lowest distance along the route at which the athlete plausibly is. */
+export function getMinPlausibleDistanceM({ hypotheses }: Tracker): number {
+  const plausible = hypotheses.filter(({ cost }) => cost < PLAUSIBLE_COST);
+  return Math.min(...plausible.map(({ distanceM }) => distanceM));
 }
 
+function measureMovement(tracker: Tracker, fix: UsableFix, gapS: number): Movement {
+  const speedMps = getLearnedSpeedMps(tracker) ?? 0;
+  const noiseM = Math.max(MIN_NOISE_M, fix.accuracyM);
+  const predictedM = speedMps * gapS;
+  const detourM = Math.min(
+    speedMps * getElapsedS(tracker.anchorFix, fix),
+    MAX_DETOUR_RATIO * noiseM,
+  );
+  const directM = getDistanceM(tracker.anchorFix, fix);
+  return { directM, unobservedM: Math.max(predictedM, detourM), predictedM, noiseM };
+}
+
+/** Evidence counts by distance moved, so that neither a long stop nor the fix rate inflates it. */
+function isUpdateDue(tracker: Tracker, fix: UsableFix, movement: Movement): boolean {
+  if (Math.max(movement.directM, movement.predictedM) >= movement.noiseM) return true;
+  const isUnmatched = tracker.hypotheses[0].offsetM === null;
+  return isUnmatched && getElapsedS(tracker.anchorFix, fix) >= UNMATCHED_UPDATE_INTERVAL_S;
+}
+
+/** The cheapest continuation of any of `parents` to `pass`. */
+function extendToPass(
+  route: Route,
+  parents: readonly Hypothesis[],
+  pass: Candidate,
+  movement: Movement,
+): Hypothesis {
+  const costs = parents.map((parent, rank) => {
+    // A path that left the route has moved from where it left, not from the last update.
+    const directM =
+      parent.offsetM === null
+        ? getDistanceM(getPositionAt(route, parent.distanceM), getPositionAt(route, pass.distanceM))
+        : movement.directM;
+    const transitionCost = getTransitionCost(parent, pass, { ...movement, directM });
+    return parent.cost + transitionCost + (rank === 0 ? 0 : RIVAL_COST);
+  });
+  const cost = Math.min(...costs);
+  const parent = parents[costs.indexOf(cost)];
+  return {
+    distanceM: pass.distanceM,
+    offsetM: pass.offsetM,
+    cost,
+    minDistanceM: Math.min(parent.minDistanceM, pass.distanceM),
+    maxDistanceM: Math.max(parent.maxDistanceM, pass.distanceM),
+  };
+}
+
+function updateOdometer(
+  tracker: Tracker,
+  fix: UsableFix,
+  best: Hypothesis,
+  movement: Movement,
+): Tracker['odometer'] {
+  const {
+    hypotheses: [previous],
+    anchorFix,
+    odometer,
+  } = tracker;
+  const elapsedS = getElapsedS(anchorFix, fix);
+  const isOnRoute = previous.offsetM !== null && best.offsetM !== null;
+  if (!isOnRoute || movement.directM < MIN_MOVING_SPEED_MPS * elapsedS) return odometer;
+  // The upper bound keeps a jump to another pass from counting as speed.
+  const maxAdvanceM = MAX_DETOUR_RATIO * Math.max(movement.directM, movement.predictedM);
+  const advanceM = clamp(best.distanceM - previous.distanceM, 0, maxAdvanceM);
+  const decay = Math.exp(-elapsedS / SPEED_MEMORY_S);
+  return {
+    distanceM: decay * odometer.distanceM + advanceM,
+    durationS: decay * odometer.durationS + elapsedS,
+  };
+}
+
+/** `gapS` is the time before `fix` in which the athlete may have moved unseen. */
 export function updateTracker(
   route: Route,
   tracker: Tracker,
-  fix: TimedCoordinate,
+  fix: UsableFix,
   gapS: number,
 ): Tracker {
-  const [leader] = tracker.hypotheses;
-  const displacementM = getDistanceM(tracker.anchorFix, fix);
-  const predictedM = (getLearnedSpeedMps(tracker) ?? 0) * gapS;
-  const elapsedS = getElapsedS(tracker.anchorFix, fix);
-  const isDue =
-    Math.max(displacementM, predictedM) >= UPDATE_DISTANCE_M ||
-    (!leader.isMatched && elapsedS >= UNMATCHED_UPDATE_INTERVAL_S);
-  if (!isDue) return tracker;
-  const candidates = scanPasses(route, fix);
-  for (let deltaM = -GRID_RANGE_M; deltaM <= GRID_RANGE_M; deltaM += GRID_SPACING_M) {
-    const candidate = createCandidate(route, fix, leader.distanceM + deltaM);
-    if (candidate.offsetM <= MAX_OFFSET_M) candidates.push(candidate);
-  }
-  const parents = tracker.hypotheses.map((hypothesis) => ({
-    hypothesis,
-    cost: hypothesis.cost + (isSamePass(leader, hypothesis) ? 0 : RIVAL_COST),
-  }));
-  const matched = candidates.map((candidate) => {
-    let bestParent = leader;
-    let bestCost = Infinity;
-    for (const parent of parents) {
-      if (parent.cost >= bestCost) continue;
-      const directM = parent.hypothesis.isMatched
-        ? displacementM
-        : getDistanceM(
-            getPositionAt(route, parent.hypothesis.distanceM),
-            getPositionAt(route, candidate.distanceM),
-          );
-      const cost =
-        parent.cost +
-        getTransitionCost(parent.hypothesis, candidate.distanceM, directM, predictedM);
-      if (cost < bestCost) {
-        bestCost = cost;
-        bestParent = parent.hypothesis;
-      }
-    }
-    return {
-      distanceM: candidate.distanceM,
-      cost: bestCost + getOffsetCost(candidate.offsetM),
-      minDistanceM: Math.min(bestParent.minDistanceM, candidate.distanceM),
-      maxDistanceM: Math.max(bestParent.maxDistanceM, candidate.distanceM),
-      isMatched: true,
-    };
-  });
-  const unmatched = parents.map(({ hypothesis, cost }) => ({
-    ...hypothesis,
-    cost: cost + (leader.isMatched ? DEPARTURE_COST : UNMATCHED_COST),
-    isMatched: false,
-  }));
-  const hypotheses = pruneHypotheses([...matched, ...unmatched]);
+  const movement = measureMovement(tracker, fix, gapS);
+  if (!isUpdateDue(tracker, fix, movement)) return tracker;
 
-  let { movingDistanceM, movingDurationS } = tracker;
-  const advanceM = hypotheses[0].distanceM - leader.distanceM;
-  if (leader.isMatched && advanceM / elapsedS >= MIN_MOVING_SPEED_MPS) {
-    const decay = Math.exp(-elapsedS / SPEED_MEMORY_S);
-    movingDistanceM =
-      decay * movingDistanceM + Math.min(advanceM, 2 * Math.max(displacementM, predictedM));
-    movingDurationS = decay * movingDurationS + elapsedS;
-  }
-  return { hypotheses, anchorFix: fix, movingDistanceM, movingDurationS };
+  const [best] = tracker.hypotheses;
+  const unmatchedCost = best.offsetM === null ? UNMATCHED_COST : DEPARTURE_COST;
+  const hypotheses = rankHypotheses([
+    ...scanPasses(route, fix).map((pass) =>
+      extendToPass(route, tracker.hypotheses, pass, movement),
+    ),
+    { ...best, offsetM: null, cost: unmatchedCost },
+  ]);
+  const odometer = updateOdometer(tracker, fix, hypotheses[0], movement);
+  return { hypotheses, anchorFix: fix, odometer };
 }
