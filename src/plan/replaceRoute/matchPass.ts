@@ -26,33 +26,36 @@ const SEARCHES: readonly Search[] = [true, false].flatMap((isDirected) => [
   { isDirected, minOffsetM: SAME_PATH_WIDTH_M, radiusM: MAX_OFFSET_M },
 ]);
 
-function findPassDistances(route: Route, position: RoutePosition, heading: number, search: Search) {
-  const isSameDirection = (distanceM: number) =>
-    Math.cos((getHeadingDegrees(route, distanceM) - heading) * RADIANS_PER_DEGREE) > 0;
-  return findPassesWithin(route, position, search.radiusM)
-    .map((pass) => pass.distanceFromStartM)
-    .filter((distanceM) => !search.isDirected || isSameDirection(distanceM));
+function filterByHeading(route: Route, distancesM: number[], heading: number): number[] {
+  return distancesM.filter(
+    (distanceM) =>
+      Math.cos((getHeadingDegrees(route, distanceM) - heading) * RADIANS_PER_DEGREE) > 0,
+  );
 }
 
-function runSearch(
+/** The distances of the pass that `position` is on, along the old route and along the new one. */
+function pairPasses(
   { oldRoute, newRoute }: RouteChange,
   position: RoutePosition,
   shiftM: number,
-  search: Search,
-): number | null {
-  const heading = getHeadingDegrees(oldRoute, position.distanceFromStartM);
-  const oldPassesM = findPassDistances(oldRoute, position, heading, search);
-  const newPassesM = findPassDistances(newRoute, position, heading, search);
-  if (oldPassesM.length === 0 || newPassesM.length === 0) return null;
+  { radiusM, isDirected }: Search,
+): { oldM: number; newM: number } | null {
+  const [allOldM, allNewM] = [oldRoute, newRoute].map((route) =>
+    findPassesWithin(route, position, radiusM).map((pass) => pass.distanceFromStartM),
+  );
+  const oldM = selectClosestDistance(allOldM, position.distanceFromStartM);
+  const heading = getHeadingDegrees(oldRoute, oldM);
+  const oldPassesM = isDirected ? filterByHeading(oldRoute, allOldM, heading) : allOldM;
+  const newPassesM = isDirected ? filterByHeading(newRoute, allNewM, heading) : allNewM;
 
-  const ownPassM = selectClosestDistance(oldPassesM, position.distanceFromStartM);
-  if (oldPassesM.length === newPassesM.length) return newPassesM[oldPassesM.indexOf(ownPassM)];
-  if (!search.isDirected) return null;
+  if (oldPassesM.length === newPassesM.length)
+    return { oldM, newM: newPassesM[oldPassesM.indexOf(oldM)] };
+  if (!isDirected || newPassesM.length === 0) return null;
 
   // Passes were added or removed. If removed, the closest one may belong to another old pass.
-  const closestPassM = selectClosestDistance(newPassesM, ownPassM + shiftM);
-  const isMutual = selectClosestDistance(oldPassesM, closestPassM - shiftM) === ownPassM;
-  return isMutual || newPassesM.length > oldPassesM.length ? closestPassM : null;
+  const newM = selectClosestDistance(newPassesM, oldM + shiftM);
+  const isMutual = selectClosestDistance(oldPassesM, newM - shiftM) === oldM;
+  return isMutual || newPassesM.length > oldPassesM.length ? { oldM, newM } : null;
 }
 
 /**
@@ -67,13 +70,12 @@ export function matchPass(
   const getOffsetM = (distanceM: number) =>
     getDistanceM(position, getPositionAt(change.newRoute, distanceM));
 
-  const expectedM = position.distanceFromStartM + shiftM;
-  const isInRange = expectedM >= 0 && expectedM <= change.newRoute.distanceM;
-  if (isInRange && getOffsetM(expectedM) <= IDENTICAL_OFFSET_M) return expectedM;
-
   for (const search of SEARCHES) {
-    const distanceM = runSearch(change, position, shiftM, search);
-    if (distanceM !== null && getOffsetM(distanceM) >= search.minOffsetM) return distanceM;
+    const pair = pairPasses(change, position, shiftM, search);
+    if (!pair || getOffsetM(pair.newM) < search.minOffsetM) continue;
+    // One pass covers a spot twice beside a turnaround, so prefer the same place within the pass.
+    const alignedM = position.distanceFromStartM + (pair.newM - pair.oldM);
+    return getOffsetM(alignedM) <= IDENTICAL_OFFSET_M ? alignedM : pair.newM;
   }
   return null;
 }
