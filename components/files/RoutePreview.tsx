@@ -34,7 +34,7 @@ export function RoutePreview({ document, cues }: RoutePreviewProps) {
         <View style={styles.map}>
           <RouteMapView route={route} cues={cues} />
         </View>
-        <View style={styles.stats}>
+        <View style={styles.details}>
           <StatRow
             stats={[
               { label: t('common.distance'), value: formatter.formatDistance(route.distanceM) },
@@ -43,8 +43,8 @@ export function RoutePreview({ document, cues }: RoutePreviewProps) {
               { label: t('common.cues'), value: String(cues.length) },
             ]}
           />
+          <ElevationProfile route={route} cues={cues} height={hasElevation(route) ? 128 : 96} />
         </View>
-        <ElevationProfile route={route} cues={cues} height={120} />
       </Card>
       {listImportWarnings(document, formatter).map((warning) => (
         <Notice key={warning.title} tone="warning" {...warning} />
@@ -54,7 +54,7 @@ export function RoutePreview({ document, cues }: RoutePreviewProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, paddingBottom: spacing.sm, overflow: 'hidden' },
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
   map: { aspectRatio: 16 / 9 },
-  stats: { paddingHorizontal: spacing.md, paddingTop: 12 },
+  details: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 12 },
 });

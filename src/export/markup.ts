@@ -13,7 +13,7 @@ type MarkupValue = Markup | string | number | false | null | readonly MarkupValu
 function serializeValue(value: MarkupValue): string {
   if (value === false || value === null) return '';
   if (typeof value === 'number') return String(value);
-  if (typeof value === 'string') return escapeUTF8(value.replace(ILLEGAL_CHARACTERS, '\ufffd'));
+  if (typeof value === 'string') return escapeUTF8(value.replace(ILLEGAL_CHARACTERS, '?'));
   return 'source' in value ? value.source : value.map(serializeValue).join('');
 }
 

@@ -26,7 +26,7 @@ function createCueCells(context: SheetContext, cue: Cue, previousM: number): Cel
       ...createLines('muted', i18n.t(`common.cueKind.${cue.kind}`)),
     ],
     [
-      ...createLines('plain', [action, detail].filter(Boolean).join(' · ')),
+      ...createLines('plain', action, detail),
       ...createLines('task', ...checklist),
       ...createLines('note', note),
       ...createLines('muted', facts.join(' · ')),

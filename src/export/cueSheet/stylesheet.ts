@@ -12,7 +12,7 @@ export const STYLESHEET = markup`
 * { margin: 0; box-sizing: border-box; }
 body {
   color: var(--ink);
-  font: 9.5pt/1.3 -apple-system, Roboto, system-ui, sans-serif;
+  font: 9pt/1.28 -apple-system, Roboto, system-ui, sans-serif;
   overflow-wrap: break-word;
   -webkit-text-size-adjust: none;
 }
@@ -20,7 +20,7 @@ body {
 header p { color: var(--muted); font-size: 11pt; }
 header .brand { color: var(--accent); font-size: 9pt; font-weight: 700; }
 h1 { margin: 2pt 0; font-size: 24pt; line-height: 1.15; letter-spacing: -0.4pt; }
-h2 { margin-top: 18pt; font-size: 13pt; break-after: avoid; }
+h2 { margin-top: 14pt; font-size: 13pt; break-after: avoid; }
 dl { display: flex; flex-wrap: wrap; gap: 6pt 24pt; margin: 14pt 0; }
 dt { color: var(--muted); font-size: 8pt; }
 dd { font-size: 13pt; font-weight: 700; }
@@ -35,15 +35,15 @@ dd { font-size: 13pt; font-weight: 700; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 tr, section ~ section { break-inside: avoid; }
-th, td { padding: 5pt 8pt 5pt 0; text-align: left; vertical-align: top; }
+th, td { padding: 4pt 8pt 4pt 0; text-align: left; vertical-align: top; }
 th { border-bottom: 1pt solid var(--ink); color: var(--muted); font-size: 8pt; font-weight: 600; }
 td { border-bottom: 0.5pt solid var(--rule); }
 th:last-child, td:last-child { padding-right: 0; }
 td svg { display: block; width: 18pt; }
 th.marker { width: 26pt; }
-th.distance { width: 90pt; }
-th.planned { width: 66pt; }
-th.cue, th.aidStation, th.from { width: 112pt; }
+th.distance { width: 84pt; }
+th.planned { width: 60pt; }
+th.cue, th.aidStation, th.from { width: 102pt; }
 th.alert { width: 54pt; }
 
 .strong { font-weight: 700; }

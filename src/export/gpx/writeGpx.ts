@@ -9,9 +9,9 @@ import { encodePlanExtension } from './planExtension';
 
 /** `type` is the name of a Garmin course point type, and `symbol` that of a Garmin waypoint icon. */
 const WAYPOINT_STYLES: Record<CueKind, { type: string; symbol: string }> = {
-  nutrition: { type: 'FOOD', symbol: 'Restaurant' },
+  nutrition: { type: 'FOOD', symbol: 'Fast Food' },
   drink: { type: 'WATER', symbol: 'Drinking Water' },
-  aid_station: { type: 'AID STATION', symbol: 'Medical Facility' },
+  aid_station: { type: 'AID STATION', symbol: 'Restaurant' },
   equipment: { type: 'GEAR', symbol: 'Flag, Blue' },
   hazard: { type: 'DANGER', symbol: 'Danger Area' },
   note: { type: 'GENERIC', symbol: 'Information' },
