@@ -2,9 +2,20 @@ import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 
-import type { PermissionKind, Permissions } from '@/src/services/permissions';
+import type { PermissionKind, Permissions, PermissionStatus } from '@/src/services/permissions';
 
 import { createNotificationChannels } from './notifier';
+
+const requestedKinds = new Set<PermissionKind>();
+
+/**
+ * Android reports `denied` for notifications that were never requested, and for an expired
+ * one-time grant. Both can still be resolved by a prompt.
+ */
+function getStatus(kind: PermissionKind, response: Location.PermissionResponse): PermissionStatus {
+  const canPrompt = response.canAskAgain && !requestedKinds.has(kind);
+  return response.status === 'denied' && canPrompt ? 'undetermined' : response.status;
+}
 
 async function requestPermission(kind: PermissionKind): Promise<void> {
   if (kind === 'foregroundLocation') {
@@ -15,6 +26,7 @@ async function requestPermission(kind: PermissionKind): Promise<void> {
     await createNotificationChannels();
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   }
+  requestedKinds.add(kind);
 }
 
 export const permissions: Permissions = {
@@ -26,9 +38,9 @@ export const permissions: Permissions = {
       Location.hasServicesEnabledAsync(),
     ]);
     return {
-      foregroundLocation: foreground.status,
-      backgroundLocation: background.status,
-      notifications: notifications.status,
+      foregroundLocation: getStatus('foregroundLocation', foreground),
+      backgroundLocation: getStatus('backgroundLocation', background),
+      notifications: getStatus('notifications', notifications),
       // An approximate grant still has the status `granted`.
       isLocationPrecise:
         foreground.ios?.accuracy === 'full' || foreground.android?.accuracy === 'fine',

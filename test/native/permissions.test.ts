@@ -48,6 +48,18 @@ test.each([
   expect(requestFunction).toHaveBeenCalledTimes(1);
 });
 
+test('an Android denial that can be asked again is undetermined until it is requested', async () => {
+  let freshPermissions;
+  jest.isolateModules(() => {
+    freshPermissions = jest.requireActual('@/src/device/permissions').permissions;
+  });
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  expect((await freshPermissions.getState()).notifications).toBe('undetermined');
+
+  await freshPermissions.request('notifications');
+  expect((await freshPermissions.getState()).notifications).toBe('denied');
+});
+
 test('creates the Android channels before the notification prompt', async () => {
   await permissions.request('notifications');
   expect(createNotificationChannels.mock.invocationCallOrder[0]).toBeLessThan(
