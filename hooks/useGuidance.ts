@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import type { StartOptions } from '@/src/guidance/session/session';
 import { getGpsSignal, type GpsSignal } from '@/src/guidance/view/gpsSignal';
@@ -10,11 +9,12 @@ import type { Route } from '@/src/route/route';
 import type { PermissionState } from '@/src/services/permissions';
 import type { GuidanceState } from '@/src/store/guidanceStore';
 
+import { useForegroundStore } from './useForegroundStore';
 import { useNowMs } from './useNowMs';
 import { useRuntime } from './useRuntime';
 
 export function useGuidanceState<Slice>(select: (state: GuidanceState) => Slice): Slice {
-  return useStore(useRuntime().guidance.state, select);
+  return useForegroundStore(useRuntime().guidance.state, select);
 }
 
 export function useIsGuiding(planId: string): boolean {
@@ -23,12 +23,15 @@ export function useIsGuiding(planId: string): boolean {
 
 /** Null until first read. */
 export function usePermissionState(): PermissionState | null {
-  return useStore(useRuntime().guidance.locationManager.state, (state) => state.permissionState);
+  return useForegroundStore(
+    useRuntime().guidance.locationManager.state,
+    (state) => state.permissionState,
+  );
 }
 
 export function useGpsSignal(): GpsSignal {
   const { locationManager } = useRuntime().guidance;
-  const reception = useStore(locationManager.state, (state) => state.reception);
+  const reception = useForegroundStore(locationManager.state, (state) => state.reception);
   return getGpsSignal(reception, useNowMs());
 }
 

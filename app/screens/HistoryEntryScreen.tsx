@@ -22,7 +22,7 @@ export function HistoryEntryScreen({ navigation, route }: ScreenProps<'HistoryEn
   return (
     <Screen>
       <Header
-        title={entry?.planName ?? t('history.title')}
+        title={entry?.plan.name ?? t('history.title')}
         subtitle={entry && formatEntryDate(entry)}
       >
         {entry && (

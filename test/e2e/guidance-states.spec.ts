@@ -108,7 +108,7 @@ test('"I am at" offers the other leg', async ({ page }) => {
   await startOnCourse(page, course, []);
   await moveAlongRoute(page, course, 0, 400);
   await getButton(page, 'I am at…').tap();
-  await getButton(page, '3.6 km · way back').tap();
+  await getButton(page, '3.6 km, way back').tap();
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '90');
 });
 

@@ -21,7 +21,7 @@ export function EntryHero({ entry }: { entry: HistoryEntry }) {
       <Text variant="heading" role="heading">
         {t(`history.endReason.${entry.endReason}`)}
       </Text>
-      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.time}>
+      <Text variant="display" style={styles.time}>
         {formatHoursMinutesSeconds(getEntryTimeS(entry))}
       </Text>
       {planDelta && (
@@ -34,5 +34,6 @@ export function EntryHero({ entry }: { entry: HistoryEntry }) {
 }
 
 const styles = StyleSheet.create({
-  time: { fontSize: 52, lineHeight: 60, letterSpacing: -1 },
+  // Fits a three-digit hour count on a 320 pt screen.
+  time: { fontSize: 48, lineHeight: 56, letterSpacing: -1 },
 });

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StatRow } from '@/components/ui/StatRow';
 import { useFormatter } from '@/hooks/useSettings';
 import {
-  countFiredCues,
   getEntryTimeS,
   type HistoryEntry,
+  listFiredCues,
 } from '@/src/guidance/history/historyEntry';
 import { formatHoursMinutesSeconds } from '@/src/plan/units/format';
 
 export function EntryStats({ entry }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const cueCounts = { count: countFiredCues(entry), total: entry.cues.length };
+  const cueCounts = { count: listFiredCues(entry).length, total: entry.cues.length };
 
   return (
     <StatRow

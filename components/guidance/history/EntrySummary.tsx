@@ -7,7 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { createProfileRoute, type HistoryEntry } from '@/src/guidance/history/historyEntry';
+import type { HistoryEntry } from '@/src/guidance/history/historyEntry';
+import { getThumbnailRoute } from '@/src/plan/plan';
 import { spacing } from '@/src/theme';
 
 import { CueResultRow } from './CueResultRow';
@@ -24,7 +25,11 @@ function SummaryHeader({ entry }: { entry: HistoryEntry }) {
       <EntryHero entry={entry} />
       {entry.endReason === 'plan_deleted' && <Notice message={t('history.planDeleted')} />}
       <Card>
-        <ElevationProfile route={createProfileRoute(entry)} cues={pins} height={PROFILE_HEIGHT} />
+        <ElevationProfile
+          route={getThumbnailRoute(entry.plan)}
+          cues={pins}
+          height={PROFILE_HEIGHT}
+        />
         <EntryStats entry={entry} />
       </Card>
       {entry.cues.length > 0 && (

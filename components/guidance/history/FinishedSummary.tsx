@@ -17,7 +17,7 @@ export function FinishedSummary({ entry, onDone }: { entry: HistoryEntry; onDone
 
   return (
     <>
-      <Header title={entry.planName} subtitle={formatEntryDate(entry)} isModal />
+      <Header title={entry.plan.name} subtitle={formatEntryDate(entry)} isModal />
       <EntrySummary entry={entry} />
       <Footer>
         {hasSaveFailed && (

@@ -10,6 +10,10 @@ import type { Route } from '@/src/route/route';
 import { radii } from '@/src/theme';
 
 const PROFILE_HEIGHT = 124;
+/** The map is reframed once per step, so that it does not move on every fix. */
+const MAP_STEP_M = 500;
+const MAP_BEHIND_M = 500;
+const MAP_AHEAD_M = 3000;
 
 interface CourseViewProps {
   route: Route;
@@ -25,6 +29,11 @@ export function CourseView({ route, cues, positionM, showsMap }: CourseViewProps
     useShallow(({ active }) => new Set(active ? listPendingCues(active) : [])),
   );
   const pins = cues.map((cue) => ({ ...cue, isDimmed: !pendingCues.has(cue) }));
+  const anchorM = positionM - (positionM % MAP_STEP_M);
+  const focusRange = {
+    fromM: Math.max(0, anchorM - MAP_BEHIND_M),
+    toM: Math.min(route.distanceM, anchorM + MAP_AHEAD_M),
+  };
 
   if (!showsMap)
     return (
@@ -32,7 +41,7 @@ export function CourseView({ route, cues, positionM, showsMap }: CourseViewProps
     );
   return (
     <View style={styles.map}>
-      <RouteMapView route={route} cues={pins} positionM={positionM} />
+      <RouteMapView route={route} cues={pins} positionM={positionM} focusRange={focusRange} />
     </View>
   );
 }

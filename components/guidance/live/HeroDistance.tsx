@@ -3,13 +3,17 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useSettings';
-import { colors } from '@/src/theme';
+import { colors, typography } from '@/src/theme';
+
+/** The character count that fits a 320 pt screen at full size. */
+const MAX_FULL_SIZE_LENGTH = 4;
 
 export function HeroDistance({ distanceM }: { distanceM: number }) {
   const { value, unit } = useFormatter().getProximityParts(distanceM);
+  const fontSize = typography.display.fontSize * Math.min(1, MAX_FULL_SIZE_LENGTH / value.length);
   return (
     <Row accessible style={styles.row}>
-      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+      <Text variant="display" style={{ fontSize }}>
         {value}
       </Text>
       <Text variant="title" color={colors.muted}>
@@ -20,6 +24,5 @@ export function HeroDistance({ distanceM }: { distanceM: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { maxWidth: '100%', alignItems: 'baseline', gap: 6 },
-  value: { flexShrink: 1 },
+  row: { alignItems: 'baseline', gap: 6 },
 });

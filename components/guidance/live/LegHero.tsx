@@ -14,6 +14,9 @@ import { colors, cueKindColors } from '@/src/theme';
 import { HeroCard } from '../HeroCard';
 import { HeroDistance } from './HeroDistance';
 
+/** The character count that fits one line of a 320 pt screen at title size. */
+const MAX_LARGE_TITLE_LENGTH = 14;
+
 interface LegHeroProps extends Leg {
   /** The cue at the end of the leg; absent on the leg to the finish. */
   cue?: Cue;
@@ -23,27 +26,30 @@ export function LegHero({ cue, aheadM, durationS }: LegHeroProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const color = cue ? cueKindColors[cue.kind] : colors.accent;
-  const details = [
-    cue && summarizeAction(cue, formatter),
-    durationS && t('guidance.inAbout', { duration: formatter.formatDuration(durationS) }),
-  ];
+  const label = cue ? t(`common.cueKind.${cue.kind}`) : t('guidance.finishLine');
+  const title = cue?.title ?? t('guidance.finish');
 
   return (
     <HeroCard color={color}>
-      <Text variant="caption" color={colors.muted}>
-        {cue
-          ? t('guidance.nextCue', { kind: t(`common.cueKind.${cue.kind}`) })
-          : t('guidance.noMoreCues')}
+      <Text color={colors.muted} isCentered>
+        {durationS
+          ? t('guidance.legIn', { label, duration: formatter.formatDuration(durationS) })
+          : label}
       </Text>
       <HeroDistance distanceM={aheadM} />
       <Row style={styles.titleRow}>
         <Icon name={cue ? cueKindIcons[cue.kind] : 'flag'} size={26} color={color} />
-        <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
-          {cue?.title ?? t('guidance.finish')}
+        <Text
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
         </Text>
       </Row>
       <Text color={colors.muted} isCentered numberOfLines={2}>
-        {details.filter(Boolean).join(' · ')}
+        {cue ? summarizeAction(cue, formatter) : t('guidance.noMoreCues')}
       </Text>
     </HeroCard>
   );

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useFormatter } from '@/hooks/useSettings';
+import { describePasses } from '@/src/plan/positionText';
 import type { Coordinate } from '@/src/route/geo';
-import { findPasses, getPassLabels } from '@/src/route/passes';
+import { findPasses } from '@/src/route/passes';
 import type { Route } from '@/src/route/route';
 
 interface NearbyPassesProps {
@@ -16,10 +17,10 @@ interface NearbyPassesProps {
 /** One chip for each lap or leg that comes by `coordinate`. Renders nothing if only one does. */
 export function NearbyPasses({ route, coordinate, onSelect }: NearbyPassesProps) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
+  const formatter = useFormatter();
   const distancesM = findPasses(route, coordinate).map((pass) => pass.distanceFromStartM);
   if (distancesM.length < 2) return null;
-  const labels = getPassLabels(route, distancesM);
+  const labels = describePasses(route, distancesM, formatter);
 
   return (
     <ChipGroup label={t('guidance.relocate.passes')} role="group">
@@ -28,7 +29,7 @@ export function NearbyPasses({ route, coordinate, onSelect }: NearbyPassesProps)
           key={distanceM}
           role="button"
           icon="location"
-          label={`${formatDistance(distanceM)} · ${labels[index]}`}
+          label={labels[index]}
           onPress={() => onSelect(distanceM)}
         />
       ))}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +25,9 @@ interface PastCuesSheetProps {
 export function PastCuesSheet({ active, onSelect, onClose }: PastCuesSheetProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const doneCues = listDoneCues(active);
+  // Captured on opening, so that a cue that fires meanwhile does not shift the rows.
+  const [doneCues] = useState(() => listDoneCues(active));
+  const { startedAtMs } = active.session;
 
   return (
     <Sheet title={t('guidance.pastCues.title')} onClose={onClose}>
@@ -41,7 +44,7 @@ export function PastCuesSheet({ active, onSelect, onClose }: PastCuesSheetProps)
                 description={summarizeAction(cue, formatter)}
                 figure={formatter.formatDistance(cue.distanceFromStartM)}
                 caption={t(`history.outcomeAt.${outcome.type}`, {
-                  time: formatTimeOfDay(outcome.timeMs, active.session.startedAtMs),
+                  time: formatTimeOfDay(outcome.timeMs, startedAtMs),
                 })}
                 captionColor={outcome.type === 'passed' ? colors.warning : colors.muted}
               />

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { CueCard } from '@/components/cue/CueCard';
+import { useIsInBackground } from '@/hooks/useIsInBackground';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import { composeFiredCue } from '@/src/guidance/session/composeAlert';
@@ -19,6 +20,7 @@ interface SessionCueCardProps {
 export function SessionCueCard({ active, cue, onDismiss }: SessionCueCardProps) {
   const { dispatchAction } = useRuntime().guidance;
   const { units } = useSettings();
+  const isInBackground = useIsInBackground();
   const [touchCount, setTouchCount] = useState(0);
   const handleTimeout = useEffectEvent(onDismiss);
 
@@ -31,10 +33,10 @@ export function SessionCueCard({ active, cue, onDismiss }: SessionCueCardProps) 
     cardCueIds.at(-1) === cue.id && checkedIndexes.length < delivery.checklist.length;
 
   useEffect(() => {
-    if (isPinned) return;
+    if (isPinned || isInBackground) return;
     const timeoutId = setTimeout(() => handleTimeout(), DISMISS_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
-  }, [isPinned, touchCount]);
+  }, [isPinned, isInBackground, touchCount]);
 
   return (
     <CueCard

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { IconAvatar } from '@/components/ui/IconAvatar';
 import { Text } from '@/components/ui/Text';
-import { colors } from '@/src/theme';
+import { colors, spacing } from '@/src/theme';
 
 import { HeroCard } from '../HeroCard';
 
@@ -18,7 +19,7 @@ export function StatusHero({ status }: { status: keyof typeof APPEARANCES }) {
   return (
     <HeroCard color={color}>
       <IconAvatar icon={icon} color={color} size={64} />
-      <Text variant="title" role="heading" isCentered>
+      <Text variant="title" role="heading" isCentered style={styles.title}>
         {t(`guidance.status.${status}`)}
       </Text>
       <Text color={colors.muted} isCentered>
@@ -27,3 +28,7 @@ export function StatusHero({ status }: { status: keyof typeof APPEARANCES }) {
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.sm },
+});

@@ -38,8 +38,10 @@ export function connectGpsSimulator(gps: GpsSimulator, runtime: Runtime): void {
     if (planId !== null && isIdle) gps.selectPlan(planId);
   });
 
-  guidance.state.subscribe(({ active }, previousState) => {
-    if (!active && previousState.active) gps.returnToStart();
+  guidance.state.subscribe(({ active, lastEntry }, previousState) => {
+    const wasStopped = !active && previousState.active && lastEntry?.endReason !== 'finished';
+    if (wasStopped) gps.returnToStart();
+
     const isNewSession = active && !previousState.active && !active.session.engine.lastFix;
     if (!isNewSession) return;
     const { planId, engine } = active.session;

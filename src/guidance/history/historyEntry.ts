@@ -3,8 +3,7 @@ import { z } from 'zod';
 
 import { CUE_KINDS } from '@/src/plan/cue';
 import { createSchedule } from '@/src/plan/pacing/schedule';
-import { ACTIVITIES } from '@/src/plan/plan';
-import type { Route } from '@/src/route/route';
+import { planSchema } from '@/src/plan/plan';
 
 import { getCueOutcome } from '../engine';
 import { getRaceClock } from '../session/raceClock';
@@ -31,11 +30,12 @@ const cueResultSchema = z.object({
 /** Self-contained, so that it outlives its plan. It holds no coordinates. */
 export const historyEntrySchema = z.object({
   id: z.string().min(1),
-  planName: z.string(),
-  activity: z.enum(ACTIVITIES),
-  courseDistanceM: z.number().positive(),
-  /** Evenly spaced along the course; null in gaps. */
-  elevationsM: z.array(z.number().nullable()).min(2),
+  plan: planSchema.pick({
+    name: true,
+    activity: true,
+    distanceM: true,
+    thumbnailElevationsM: true,
+  }),
   startedAtMs: z.number(),
   endReason: z.enum(['finished', 'stopped', 'plan_deleted']),
   endSplit: splitSchema,
@@ -54,15 +54,16 @@ export function createHistoryEntry(
 ): HistoryEntry {
   const { session, plan, route } = active;
   const { engine } = session;
+  const { name, activity, distanceM, thumbnailElevationsM } = plan;
   const schedule = createSchedule(plan, route);
-  const endM = endReason === 'finished' ? route.distanceM : engine.progressM;
+  const endM = endReason === 'finished' ? distanceM : engine.progressM;
   const startM = engine.startCrossedAtMs === null ? (engine.joinedAtM ?? endM) : 0;
 
-  function createSplit(timeMs: number, distanceM: number) {
+  function createSplit(timeMs: number, reachedM: number) {
     const { raceTimeS } = getRaceClock(active, timeMs);
     const planDeltaS =
       schedule && raceTimeS !== null
-        ? Math.round(raceTimeS - schedule.getElapsedAt(distanceM))
+        ? Math.round(raceTimeS - schedule.getElapsedAt(reachedM))
         : null;
     return { timeMs, raceTimeS, planDeltaS };
   }
@@ -78,10 +79,7 @@ export function createHistoryEntry(
 
   return {
     id: session.id,
-    planName: plan.name,
-    activity: plan.activity,
-    courseDistanceM: route.distanceM,
-    elevationsM: plan.thumbnailElevationsM,
+    plan: { name, activity, distanceM, thumbnailElevationsM },
     startedAtMs: session.startedAtMs,
     endReason,
     endSplit: createSplit(endedAtMs, endM),
@@ -100,18 +98,6 @@ export function formatEntryDate({ startedAtMs }: HistoryEntry): string {
   return format(startedAtMs, 'd MMM yyyy, HH:mm');
 }
 
-export function countFiredCues({ cues }: HistoryEntry): number {
-  return cues.filter((cue) => cue.outcome === 'fired').length;
-}
-
-/** A route with the entry's distances and elevations, for drawing a profile. Coordinates are 0. */
-export function createProfileRoute({ elevationsM, courseDistanceM }: HistoryEntry): Route {
-  const lastIndex = elevationsM.length - 1;
-  return {
-    lat: new Float64Array(elevationsM.length),
-    lon: new Float64Array(elevationsM.length),
-    eleM: Float64Array.from(elevationsM, (elevationM) => elevationM ?? NaN),
-    cumDistM: Float64Array.from(elevationsM, (_, index) => (index / lastIndex) * courseDistanceM),
-    distanceM: courseDistanceM,
-  };
+export function listFiredCues({ cues }: HistoryEntry): CueResult[] {
+  return cues.filter((cue) => cue.outcome === 'fired');
 }

@@ -1,8 +1,14 @@
 import { getStartTimeMs } from '@/src/plan/pacing/startTime';
+import type { Plan } from '@/src/plan/plan';
 
-import type { ActiveSession } from './session';
+import type { EngineState } from '../engine';
 
-export interface RaceClock {
+interface RaceClockInput {
+  readonly session: { readonly engine: EngineState };
+  readonly plan: Pick<Plan, 'startLocalTime'>;
+}
+
+interface RaceClock {
   /** Since crossing the start; after a mid-course join, since the plan's start time. */
   readonly raceTimeS: number | null;
   /** Since the plan's start time; without one, since crossing the start. */
@@ -10,7 +16,7 @@ export interface RaceClock {
 }
 
 /** Both clocks at `timeMs`. Each is null while it has no origin. Pausing stops neither. */
-export function getRaceClock({ session, plan }: ActiveSession, timeMs: number): RaceClock {
+export function getRaceClock({ session, plan }: RaceClockInput, timeMs: number): RaceClock {
   const { startCrossedAtMs, joinedAtM } = session.engine;
   const planStartMs = getStartTimeMs(plan);
   const isRaceUnderway = joinedAtM !== null && planStartMs !== null && planStartMs <= timeMs;

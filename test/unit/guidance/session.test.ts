@@ -3,7 +3,12 @@ import { removeCue, upsertCues } from '@/src/plan/cueEdits';
 import { summarizeRoute } from '@/src/plan/plan';
 import { buildCue, buildPlan, buildRoute, buildStraightRoute } from '@/test/support/builders';
 import { buildRouteSource } from '@/test/support/gpx';
-import { flushPromises, launchApp, startGuidance } from '@/test/support/guidanceApp';
+import {
+  DEFAULT_START_OPTIONS,
+  flushPromises,
+  launchApp,
+  startGuidance,
+} from '@/test/support/guidanceApp';
 import { buildOutAndBack } from '@/test/support/routeShapes';
 
 const route = buildStraightRoute(3000);
@@ -12,9 +17,18 @@ const second = buildCue(route, 1500, { title: 'Second' });
 const cues = [first, second];
 
 describe('actions', () => {
-  test('a second session is refused', async () => {
+  test('a session for a second plan is refused', async () => {
     const { app } = await startGuidance(route);
-    await expect(app.startSession()).rejects.toThrow('already running');
+    const otherPlan = buildPlan(route, { id: 'plan-2' });
+    await expect(
+      app.guidance.startSession(otherPlan, route, DEFAULT_START_OPTIONS),
+    ).rejects.toThrow('already running');
+  });
+
+  test('starting the running plan again keeps its session', async () => {
+    const { app } = await startGuidance(route);
+    await app.startSession();
+    expect(app.getActive().session.id).toBe('session-1');
   });
 
   test('a cue waits while paused and fires on resume', async () => {
