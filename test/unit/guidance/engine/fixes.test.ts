@@ -1,0 +1,71 @@
+import { createEngineState, step, stepBatch } from '@/src/guidance/engine';
+import { buildStraightRoute } from '@/test/support/builders';
+import { buildCues, Outing } from '@/test/support/outing';
+
+const route = buildStraightRoute(10_000);
+const cues = buildCues(route, [500, 5000]);
+const course = { route, cues };
+
+describe('step', () => {
+  const state = createEngineState({ startedAtMs: 1000 });
+  const fix = { timeMs: 2000, lat: cues[0].lat, lon: cues[0].lon, accuracyM: 50 };
+
+  it('accepts an accuracy of exactly 50 m', () => {
+    expect(step(course, state, fix).events).toEqual([{ type: 'cue', cueId: '500', timeMs: 2000 }]);
+  });
+
+  it.each([
+    { accuracyM: 50.1 },
+    { accuracyM: null },
+    { accuracyM: 0 },
+    { accuracyM: -1 },
+    { accuracyM: NaN },
+    { lat: NaN },
+    { lat: 91 },
+    { lon: Infinity },
+    { timeMs: NaN },
+    { timeMs: 999 },
+  ])('ignores a fix with %p', (overrides) => {
+    expect(step(course, state, { ...fix, ...overrides })).toEqual({ state, events: [] });
+  });
+
+  it.each([2000, 1500])('ignores a fix at %d ms after one at 2000 ms', (timeMs) => {
+    const { state: advanced } = step(course, state, fix);
+    expect(step(course, advanced, { ...fix, timeMs }).state).toBe(advanced);
+  });
+});
+
+describe('outliers', () => {
+  it('fire nothing when a spike lands on a cue', () => {
+    const outing = new Outing(route, cues).travel(0, 380).reportAt(500).travel(388, 420);
+    expect(outing.eventLabels).toEqual([]);
+  });
+
+  it.each([1, 10, 60])('are believed on the fifth that agrees, %d s apart', (intervalS) => {
+    const outing = new Outing(route, cues, { intervalS }).travel(0, 240);
+    expect(outing.reportAt(5000, { fixCount: 4 }).eventLabels).toEqual([]);
+    expect(outing.reportAt(5000).eventLabels).toEqual(['passed 500', 'cue 5000']);
+  });
+
+  it('are not believed while they disagree', () => {
+    const outing = new Outing(route, cues).travel(0, 200);
+    for (const distanceM of [5000, 7000, 5000, 7000, 5000, 7000]) outing.reportAt(distanceM);
+    expect(outing.state.progressM).toBeCloseTo(200, 0);
+  });
+});
+
+describe('a leap slow enough to be possible', () => {
+  it.each([1, 60])('is followed within five fixes that are %d s apart', (intervalS) => {
+    const outing = new Outing(route, cues, { intervalS }).travel(0, 240).skipTime(200);
+    expect(outing.reportAt(5000, { fixCount: 5 }).eventLabels).toEqual(['passed 500', 'cue 5000']);
+  });
+});
+
+describe('stepBatch', () => {
+  it('processes a reversed batch with duplicates like the ordered fixes', () => {
+    const outing = new Outing(route, cues).travel(0, 800);
+    const fixes = outing.steps.map(({ fix }) => fix).reverse();
+    const result = stepBatch(course, createEngineState({ startedAtMs: 0 }), [...fixes, ...fixes]);
+    expect(result).toMatchObject({ state: outing.state, events: [{ type: 'cue', cueId: '500' }] });
+  });
+});
