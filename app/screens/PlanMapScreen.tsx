@@ -49,6 +49,7 @@ export function PlanMapScreen({ plan, route }: LoadedPlan) {
         <PlanFigures
           plan={plan}
           route={route}
+          sizeClass={sizeClass}
           onFuelPress={() => navigation.navigate('Fuel', params)}
         />
         <InteractiveProfile
@@ -62,7 +63,7 @@ export function PlanMapScreen({ plan, route }: LoadedPlan) {
           onCuesPress={handleCuesPress}
         />
         <View style={styles.toolbar}>
-          <CursorReadout plan={plan} route={route} cursor={cursor} />
+          <CursorReadout plan={plan} route={route} cursor={cursor} sizeClass={sizeClass} />
           <ProfileControls route={route} viewport={viewport} cursor={cursor} canPan />
         </View>
         <PlanActions

@@ -16,7 +16,8 @@ export function SvgRouteMap(props: RouteMapProps) {
 
   return (
     <View role="group" aria-label={t('route.map.label')} onLayout={onLayout} style={styles.map}>
-      {size && <MapContent {...props} size={size} />}
+      {/* The key frames the route at once after a resize, with no animation. */}
+      {size && <MapContent key={`${size.width} ${size.height}`} {...props} size={size} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { i18n } from '@/src/i18n';
+import { getCompassPoint } from '@/src/route/compass';
 import { getElevationAt, getGradeAt } from '@/src/route/elevation';
 import { getHeadingDegrees, getPassLabels } from '@/src/route/passes';
 import type { Route } from '@/src/route/route';
@@ -10,17 +11,6 @@ import { DISPLAY_UNITS, METERS_PER_UNIT } from './units/conversion';
 import { formatGrade, formatHoursMinutes, type Formatter } from './units/format';
 import { parseDistance } from './units/parse';
 import { acceptValue, type ParseResult, rejectText } from './units/parseResult';
-
-const COMPASS_POINTS = [
-  'north',
-  'northEast',
-  'east',
-  'southEast',
-  'south',
-  'southWest',
-  'west',
-  'northWest',
-] as const;
 
 const getDistanceUnitM = ({ units }: Formatter) => METERS_PER_UNIT[DISPLAY_UNITS[units].distance];
 
@@ -40,11 +30,16 @@ export function parsePosition(text: string, route: Route, formatter: Formatter):
     : rejectText(i18n.t('cueEditor.position.pastFinish', { distance }));
 }
 
-/** "655 m altitude · +14%", with as much as the route's elevation allows. */
-export function describeTerrain(route: Route, distanceM: number, formatter: Formatter): string {
+/** "655 m altitude · +14%", or tersely "655 m · +14%", as far as the route's elevation allows. */
+export function describeTerrain(
+  route: Route,
+  distanceM: number,
+  formatter: Formatter,
+  style: 'full' | 'terse' = 'full',
+): string {
   const elevationM = getElevationAt(route, distanceM);
   if (elevationM === null) return i18n.t('route.readout.noAltitude');
-  const altitude = i18n.t('route.readout.altitude', {
+  const altitude = i18n.t(`route.readout.altitude.${style}`, {
     altitude: formatter.formatLength(elevationM),
   });
   const grade = getGradeAt(route, distanceM);
@@ -62,8 +57,7 @@ export function describePlannedTime(plan: Plan, route: Route, distanceM: number)
 
 /** "Heading north-east". */
 export function describeHeading(route: Route, distanceM: number): string {
-  const index = Math.round((getHeadingDegrees(route, distanceM) / 360) * COMPASS_POINTS.length);
-  return i18n.t(`route.pass.heading.${COMPASS_POINTS[index % COMPASS_POINTS.length]}`);
+  return i18n.t(`route.pass.heading.${getCompassPoint(getHeadingDegrees(route, distanceM))}`);
 }
 
 /** "3.0 km, way out" for each of the ascending distances of one spot. */

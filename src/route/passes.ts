@@ -43,10 +43,15 @@ function findApproachesWithin(route: Route, target: Coordinate, radiusM: number)
     .filter(({ offsetM }) => offsetM <= radiusM);
 }
 
+/** A cheap approximation of `findNearestPosition`, for many targets that are far from the route. */
+export function estimateNearestPosition(route: Route, target: Coordinate): Pass {
+  const block = findNearestBlock(route, projectCoordinate(getRoutePlane(route), target));
+  return createPass(route, selectNearest(findApproaches(route, target, block)));
+}
+
 /** The position on the line, between two points if need be, that is nearest to `target`. */
 export function findNearestPosition(route: Route, target: Coordinate): Pass {
-  const block = findNearestBlock(route, projectCoordinate(getRoutePlane(route), target));
-  const estimate = selectNearest(findApproaches(route, target, block));
+  const estimate = estimateNearestPosition(route, target);
   const candidates = findApproachesWithin(route, target, estimate.offsetM + ROUNDING_MARGIN_M);
   return createPass(route, selectNearest([...candidates, estimate]));
 }

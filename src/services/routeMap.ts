@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Cue } from '@/src/plan/cue';
 import type { RouteCursor } from '@/src/route/cursor';
+import type { Coordinate } from '@/src/route/geo';
 import type { DistanceRange } from '@/src/route/range';
 import type { Route } from '@/src/route/route';
 import type { MapTouch } from '@/src/route/snapping';
@@ -23,6 +24,8 @@ export interface RouteMapProps {
   cues: readonly PinnedCue[];
   /** The athlete's distance from the start, drawn as a dot. */
   positionM?: number;
+  /** Where an athlete who has left the route really is. The map keeps it in its frame. */
+  offRouteCoordinate?: Coordinate;
   /** The stretch that the map frames, again whenever it changes. The whole route by default. */
   focusRange?: DistanceRange;
   /** Drawn as a dot, or as `draggablePin` if there is one. */

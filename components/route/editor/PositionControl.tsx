@@ -8,12 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { useDisplayUnits } from '@/hooks/useDisplayUnits';
 import { useFormatter } from '@/hooks/useSettings';
 import type { Plan } from '@/src/plan/plan';
-import { describePlannedTime, describeTerrain } from '@/src/plan/positionText';
 import type { RouteCursor } from '@/src/route/cursor';
 import type { Route } from '@/src/route/route';
 import { stepDistance } from '@/src/route/snapping';
 import { colors, radii, sizes, spacing } from '@/src/theme';
 
+import { PositionDetails } from './PositionDetails';
 import type { DistanceInput } from './useDistanceInput';
 
 /** In kilometers or miles. */
@@ -33,10 +33,6 @@ export function PositionControl({ plan, route, cursor, input }: PositionControlP
   const stepM = NUDGE_STEP * useDisplayUnits().distanceUnitM;
   const distanceM = useStore(cursor.state, (state) => state.distanceM);
   const nudgeBy = (deltaM: number) => cursor.moveTo(stepDistance(route, distanceM, deltaM));
-  const details = [
-    describeTerrain(route, distanceM, formatter),
-    describePlannedTime(plan, route, distanceM),
-  ];
 
   return (
     <View style={styles.control}>
@@ -73,9 +69,7 @@ export function PositionControl({ plan, route, cursor, input }: PositionControlP
         />
       </Row>
       {input.error === null ? (
-        <Text variant="caption" color={colors.muted} isCentered>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+        <PositionDetails plan={plan} route={route} distanceM={distanceM} />
       ) : (
         <Text variant="caption" color={colors.danger} role="alert" isCentered>
           {input.error}

@@ -1,20 +1,25 @@
 import { useStore } from 'zustand';
 
 import type { RouteCursor } from '@/src/route/cursor';
-import type { Route } from '@/src/route/route';
+import type { Coordinate } from '@/src/route/geo';
+import { getPositionAt, type Route } from '@/src/route/route';
 
 import { RouteMarker, Z_INDEX } from './RouteMarker';
+import { CURSOR_HALO_SIZE } from '../map/mapLayout';
 import { PositionDot } from '../pins/PositionDot';
 
-export function GoogleDot({ route, distanceM }: { route: Route; distanceM: number }) {
-  return (
-    <RouteMarker route={route} distanceM={distanceM} zIndex={Z_INDEX.cursor} tappable={false}>
-      <PositionDot />
-    </RouteMarker>
-  );
+interface GoogleCursorProps {
+  route: Route;
+  cursor: RouteCursor;
+  onTap: (coordinate: Coordinate) => void;
 }
 
-export function GoogleCursor({ route, cursor }: { route: Route; cursor: RouteCursor }) {
+export function GoogleCursor({ route, cursor, onTap }: GoogleCursorProps) {
   const distanceM = useStore(cursor.state, (state) => state.distanceM);
-  return <GoogleDot route={route} distanceM={distanceM} />;
+  const position = getPositionAt(route, distanceM);
+  return (
+    <RouteMarker position={position} zIndex={Z_INDEX.cursor} onPress={() => onTap(position)}>
+      <PositionDot haloSize={CURSOR_HALO_SIZE} />
+    </RouteMarker>
+  );
 }

@@ -30,6 +30,7 @@ export function GoogleDraggablePin({
   const { distanceM, settledM } = useStore(cursor.state);
   const [dragCount, setDragCount] = useState(0);
   const { route, camera } = map;
+  const position = getPositionAt(route, distanceM);
   const color = cueKindColors[kind];
   usePinInView(cursor, map);
 
@@ -47,24 +48,17 @@ export function GoogleDraggablePin({
   return (
     <>
       <Circle
-        center={toLatLng(getPositionAt(route, distanceM))}
+        center={toLatLng(position)}
         radius={radiusM}
         strokeColor={color}
         fillColor={applyOpacity(color, 0.18)}
       />
-      <RouteMarker
-        key={kind}
-        route={route}
-        distanceM={distanceM}
-        zIndex={Z_INDEX.cursor}
-        tappable={false}
-      >
+      <RouteMarker key={kind} position={position} zIndex={Z_INDEX.foreground} tappable={false}>
         <CuePin kind={kind} size={DRAGGABLE_PIN_SIZE} isSelected />
       </RouteMarker>
       <RouteMarker
         key={dragCount}
-        route={route}
-        distanceM={settledM}
+        position={getPositionAt(route, settledM)}
         zIndex={Z_INDEX.dragHandle}
         draggable
         onDrag={(event) => dragTo(event.nativeEvent.coordinate)}

@@ -46,11 +46,11 @@ export function GoogleLayers({
     camera,
     size,
   );
-  const getMarkProps = (distanceM: number) => ({
-    route,
-    distanceM,
-    onPress: () => onLineTap(getPositionAt(route, distanceM)),
-  });
+
+  function getMarkProps(distanceM: number) {
+    const position = getPositionAt(route, distanceM);
+    return { position, onPress: () => onLineTap(position) };
+  }
 
   return (
     <>
@@ -84,8 +84,7 @@ export function GoogleLayers({
       {groups.map(({ items }) => (
         <RouteMarker
           key={items.map(({ id, kind, isDimmed }) => [id, kind, isDimmed]).join()}
-          route={route}
-          distanceM={items[0].distanceFromStartM}
+          position={getPositionAt(route, items[0].distanceFromStartM)}
           accessibilityLabel={describePin(items, formatter)}
           zIndex={Z_INDEX.pin}
           onPress={() => onCuesPress?.(items)}

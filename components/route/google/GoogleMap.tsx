@@ -6,14 +6,18 @@ import { fitCamera, getZoomAnchor, zoomCamera } from '@/src/route/display/camera
 import type { Size } from '@/src/route/display/path';
 import type { Coordinate } from '@/src/route/geo';
 import { getFullRange } from '@/src/route/range';
+import { getPositionAt } from '@/src/route/route';
 import type { RouteMapProps } from '@/src/services/routeMap';
+import { colors } from '@/src/theme';
 
 import { fromLatLng, toGoogleCamera } from './googleCamera';
-import { GoogleCursor, GoogleDot } from './GoogleCursor';
+import { GoogleCursor } from './GoogleCursor';
 import { GoogleDraggablePin } from './GoogleDraggablePin';
 import { GoogleLayers } from './GoogleLayers';
+import { RouteMarker, Z_INDEX } from './RouteMarker';
 import { useGoogleCamera } from './useGoogleCamera';
 import { MAP_CONTROLS_INSET, MapControls } from '../map/MapControls';
+import { PositionDot } from '../pins/PositionDot';
 
 interface GoogleMapProps extends RouteMapProps {
   size: Size;
@@ -24,6 +28,7 @@ export function GoogleMap({
   route,
   cues,
   positionM,
+  offRouteCoordinate,
   focusRange = getFullRange(route),
   cursor,
   draggablePin,
@@ -34,7 +39,7 @@ export function GoogleMap({
 }: GoogleMapProps) {
   const mapRef = useRef<MapView>(null);
   const rightInsetPx = onTap ? MAP_CONTROLS_INSET : 0;
-  const home = fitCamera(route, focusRange, size, rightInsetPx);
+  const home = fitCamera(route, focusRange, size, rightInsetPx, offRouteCoordinate);
   const { camera, animateTo, handleReady, handleRegionChange } = useGoogleCamera(
     mapRef,
     route,
@@ -77,8 +82,19 @@ export function GoogleMap({
           onCuesPress={onCuesPress}
           onLineTap={reportTap}
         />
-        {positionM !== undefined && <GoogleDot route={route} distanceM={positionM} />}
-        {cursor && !draggablePin && <GoogleCursor route={route} cursor={cursor} />}
+        {positionM !== undefined && (
+          <RouteMarker position={getPositionAt(route, positionM)} zIndex={Z_INDEX.foreground}>
+            <PositionDot />
+          </RouteMarker>
+        )}
+        {offRouteCoordinate && (
+          <RouteMarker position={offRouteCoordinate} zIndex={Z_INDEX.foreground}>
+            <PositionDot color={colors.danger} />
+          </RouteMarker>
+        )}
+        {cursor && !draggablePin && (
+          <GoogleCursor route={route} cursor={cursor} onTap={reportTap} />
+        )}
         {cursor && draggablePin && (
           <GoogleDraggablePin
             map={{ route, camera, size, animateTo }}

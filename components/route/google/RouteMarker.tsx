@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { type MapMarkerProps, Marker } from 'react-native-maps';
 
-import { getPositionAt, type Route } from '@/src/route/route';
+import type { Coordinate } from '@/src/route/geo';
 
 import { toLatLng } from './googleCamera';
 
@@ -9,18 +9,17 @@ const CENTER = { x: 0.5, y: 0.5 };
 const SNAPSHOT_DELAY_MS = 500;
 
 /** Google stacks markers by `zIndex`, not by their order among the map's children. */
-export const Z_INDEX = { flag: 1, pin: 2, cursor: 3, dragHandle: 4 };
+export const Z_INDEX = { cursor: 1, flag: 2, pin: 3, foreground: 4, dragHandle: 5 };
 
 interface RouteMarkerProps extends Omit<MapMarkerProps, 'coordinate'> {
-  route: Route;
-  distanceM: number;
+  position: Coordinate;
 }
 
 /**
- * Centers its children on the line. Google shows them as a bitmap that is costly to keep fresh, so
+ * Centers its children on `position`. Google shows them as a bitmap that is costly to keep fresh, so
  * it is frozen once they have been drawn: to change the picture, change the `key`.
  */
-export function RouteMarker({ route, distanceM, ...markerProps }: RouteMarkerProps) {
+export function RouteMarker({ position, ...markerProps }: RouteMarkerProps) {
   const [isFrozen, setIsFrozen] = useState(false);
 
   useEffect(() => {
@@ -30,7 +29,7 @@ export function RouteMarker({ route, distanceM, ...markerProps }: RouteMarkerPro
 
   return (
     <Marker
-      coordinate={toLatLng(getPositionAt(route, distanceM))}
+      coordinate={toLatLng(position)}
       anchor={CENTER}
       tracksViewChanges={!isFrozen}
       stopPropagation

@@ -22,7 +22,6 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
     borderRadius: 5,
     borderWidth: 1,
-    pointerEvents: 'none',
   },
   text: { color: colors.onAccent, fontSize: 10, lineHeight: 14, fontWeight: '700' },
 });

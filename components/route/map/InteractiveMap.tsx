@@ -1,17 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { getZoomAnchor, toPlanePoint } from '@/src/route/display/camera';
+import { fitCamera, getZoomAnchor, toPlanePoint } from '@/src/route/display/camera';
 import type { Size } from '@/src/route/display/path';
 import { getRoutePlane, unprojectPoint } from '@/src/route/plane';
 import { getFullRange } from '@/src/route/range';
 import { MAX_TAP_TRAVEL_PX } from '@/src/route/snapping';
 import type { RouteMapProps } from '@/src/services/routeMap';
 
+import { AthleteDots } from './AthleteDots';
 import { DraggableMapPin } from './DraggableMapPin';
 import { MAP_CONTROLS_INSET, MapControls } from './MapControls';
 import { MapCursor } from './MapCursor';
 import { MapLayers } from './MapLayers';
+import { CURSOR_HALO_SIZE } from './mapLayout';
 import { MapScale } from './MapScale';
 import { useMapCamera } from './useMapCamera';
 import { PositionDot } from '../pins/PositionDot';
@@ -20,19 +22,18 @@ const OVERSCAN_PX = 200;
 
 export function InteractiveMap({
   route,
+  cues,
+  positionM,
+  offRouteCoordinate,
   focusRange = getFullRange(route),
   cursor,
   draggablePin,
   onTap,
+  onCuesPress,
   size,
-  ...layerProps
 }: RouteMapProps & { size: Size }) {
-  const { viewport, gesture, fitRoute, zoomAround } = useMapCamera(
-    route,
-    focusRange,
-    size,
-    MAP_CONTROLS_INSET,
-  );
+  const home = fitCamera(route, focusRange, size, MAP_CONTROLS_INSET, offRouteCoordinate);
+  const { viewport, gesture, fitRoute, zoomAround } = useMapCamera(route, size, home);
   const { drawn, live } = viewport;
   const scene = { route, focusRange, viewport, size };
 
@@ -60,18 +61,22 @@ export function InteractiveMap({
             key={Object.values(drawn).join()}
             scene={scene}
             overscanPx={OVERSCAN_PX}
-            {...layerProps}
-          />
+            cues={cues}
+            onCuesPress={onCuesPress}
+          >
+            {cursor && !draggablePin && (
+              <MapCursor scene={scene} cursor={cursor}>
+                <PositionDot haloSize={CURSOR_HALO_SIZE} />
+              </MapCursor>
+            )}
+          </MapLayers>
         </View>
       </GestureDetector>
       <MapScale metersPerPixel={drawn.metersPerPixel} />
-      {cursor && (
-        <MapCursor scene={scene} cursor={cursor}>
-          {draggablePin ? (
-            <DraggableMapPin scene={scene} cursor={cursor} {...draggablePin} />
-          ) : (
-            <PositionDot />
-          )}
+      <AthleteDots scene={scene} positionM={positionM} offRouteCoordinate={offRouteCoordinate} />
+      {cursor && draggablePin && (
+        <MapCursor scene={scene} cursor={cursor} isInteractive>
+          <DraggableMapPin scene={scene} cursor={cursor} {...draggablePin} />
         </MapCursor>
       )}
       <MapControls

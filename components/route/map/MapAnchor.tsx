@@ -1,27 +1,41 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getPlanePoint, toScreenPoint } from '@/src/route/display/camera';
+import { toScreenPoint } from '@/src/route/display/camera';
+import type { Point } from '@/src/route/plane';
 
 import type { Scene } from './scene';
 import { anchorStyles } from '../pins/anchorStyles';
 
 interface MapAnchorProps {
   scene: Scene;
-  distanceM: number;
+  /** In the route's plane. */
+  point: Point;
   /** To the right, in pixels. */
   offsetPx?: number;
+  isInteractive?: boolean;
   children: ReactNode;
 }
 
-/** Keeps its child centered on the line at `distanceM`, at its own size, while the map moves. */
-export function MapAnchor({ scene, distanceM, offsetPx = 0, children }: MapAnchorProps) {
-  const { route, size } = scene;
+/** Keeps its child centered on `point`, at its own size, while the map moves. */
+export function MapAnchor({
+  scene,
+  point,
+  offsetPx = 0,
+  isInteractive = false,
+  children,
+}: MapAnchorProps) {
+  const { size } = scene;
   const { live } = scene.viewport;
-  const point = getPlanePoint(route, distanceM);
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y } = toScreenPoint(live.get(), size, point);
     return { transform: [{ translateX: x + offsetPx }, { translateY: y }] };
   });
-  return <Animated.View style={[anchorStyles.anchor, animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View
+      style={[anchorStyles.anchor, !isInteractive && anchorStyles.decorative, animatedStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
 }

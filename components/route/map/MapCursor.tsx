@@ -12,11 +12,12 @@ import { anchorStyles } from '../pins/anchorStyles';
 interface MapCursorProps {
   scene: Scene;
   cursor: RouteCursor;
+  isInteractive?: boolean;
   children: ReactNode;
 }
 
 /** Keeps its child centered on the line at `cursor`. */
-export function MapCursor({ scene, cursor, children }: MapCursorProps) {
+export function MapCursor({ scene, cursor, isInteractive = false, children }: MapCursorProps) {
   const { t } = useTranslation();
   const { route, size } = scene;
   const { live } = scene.viewport;
@@ -31,7 +32,7 @@ export function MapCursor({ scene, cursor, children }: MapCursorProps) {
       accessible
       role="img"
       aria-label={t('route.map.cursor')}
-      style={[anchorStyles.anchor, animatedStyle]}
+      style={[anchorStyles.anchor, !isInteractive && anchorStyles.decorative, animatedStyle]}
     >
       {children}
     </Animated.View>

@@ -1,5 +1,7 @@
+import type { ReactNode } from 'react';
+
 import { useDisplayUnits } from '@/hooks/useDisplayUnits';
-import { getVisibleBounds, isInBounds } from '@/src/route/display/camera';
+import { getPlanePoint, getVisibleBounds, isInBounds } from '@/src/route/display/camera';
 import type { RouteMapProps } from '@/src/services/routeMap';
 
 import { DistanceLabel } from './DistanceLabel';
@@ -9,16 +11,17 @@ import { layOutMap, MAP_PIN_SIZE } from './mapLayout';
 import type { Scene } from './scene';
 import { Flag } from '../pins/Flag';
 import { PinButton } from '../pins/PinButton';
-import { PositionDot } from '../pins/PositionDot';
 
-interface MapLayersProps extends Pick<RouteMapProps, 'cues' | 'positionM' | 'onCuesPress'> {
+interface MapLayersProps extends Pick<RouteMapProps, 'cues' | 'onCuesPress'> {
   scene: Scene;
   /** How far the drawing extends past each edge of the map, for a pan to uncover. */
   overscanPx: number;
+  /** Layers below the pins. */
+  children?: ReactNode;
 }
 
 /** Everything that is rendered for one camera: the line, its marks, the flags and the pins. */
-export function MapLayers({ scene, overscanPx, cues, positionM, onCuesPress }: MapLayersProps) {
+export function MapLayers({ scene, overscanPx, cues, onCuesPress, children }: MapLayersProps) {
   const { distanceUnitM: unitM } = useDisplayUnits();
   const { route, focusRange, size } = scene;
   const camera = scene.viewport.drawn;
@@ -34,31 +37,36 @@ export function MapLayers({ scene, overscanPx, cues, positionM, onCuesPress }: M
   return (
     <>
       <MapCanvas scene={scene} canvasSize={canvasSize} arrows={arrows} />
-      {labels.map(({ distanceM, text }) => (
-        <MapAnchor key={distanceM} scene={scene} distanceM={distanceM}>
+      {labels.map(({ point, text }) => (
+        <MapAnchor key={text} scene={scene} point={point}>
           <DistanceLabel text={text} />
         </MapAnchor>
       ))}
+      {children}
       {flags.map(({ type, distanceM, offsetPx }) => (
-        <MapAnchor key={type} offsetPx={offsetPx} scene={scene} distanceM={distanceM}>
+        <MapAnchor
+          key={type}
+          scene={scene}
+          point={getPlanePoint(route, distanceM)}
+          offsetPx={offsetPx}
+        >
           <Flag type={type} />
         </MapAnchor>
       ))}
-      {groups.map(({ point, items }) => (
-        <MapAnchor key={items[0].id} scene={scene} distanceM={items[0].distanceFromStartM}>
-          {/* A pin beyond the edge must not take the focus of a screen reader. */}
-          <PinButton
-            cues={items}
-            size={MAP_PIN_SIZE}
-            onPress={isInBounds(visibleBounds, point) ? onCuesPress : undefined}
-          />
-        </MapAnchor>
-      ))}
-      {positionM !== undefined && (
-        <MapAnchor scene={scene} distanceM={positionM}>
-          <PositionDot />
-        </MapAnchor>
-      )}
+      {groups.map(({ point, items }) => {
+        // A pin beyond the edge must not take the focus of a screen reader.
+        const onPress = isInBounds(visibleBounds, point) ? onCuesPress : undefined;
+        return (
+          <MapAnchor
+            key={items[0].id}
+            scene={scene}
+            point={point}
+            isInteractive={onPress !== undefined}
+          >
+            <PinButton cues={items} size={MAP_PIN_SIZE} onPress={onPress} />
+          </MapAnchor>
+        );
+      })}
     </>
   );
 }

@@ -3,25 +3,22 @@ import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useViewport } from '@/hooks/useViewport';
-import { fitCamera, toPlanePoint, zoomCamera } from '@/src/route/display/camera';
+import { type Camera, fitCamera, toPlanePoint, zoomCamera } from '@/src/route/display/camera';
 import type { Size } from '@/src/route/display/path';
 import { getRouteBounds, type Point } from '@/src/route/plane';
-import { type DistanceRange, getFullRange } from '@/src/route/range';
+import { getFullRange } from '@/src/route/range';
 import type { Route } from '@/src/route/route';
+
+import { MAP_CONTROLS_INSET } from './MapControls';
 
 /** The map zooms out until the whole route is this many times smaller than when it is framed. */
 const MAX_ZOOM_OUT = 2;
 
 /** The SVG map's camera, with the gestures and the commands that move it. */
-export function useMapCamera(
-  route: Route,
-  focusRange: DistanceRange,
-  size: Size,
-  rightInsetPx: number,
-) {
-  const viewport = useViewport(fitCamera(route, focusRange, size, rightInsetPx));
+export function useMapCamera(route: Route, size: Size, home: Camera) {
+  const viewport = useViewport(home);
   const { drawn, live, animateTo, commitGesture } = viewport;
-  const overview = fitCamera(route, getFullRange(route), size, rightInsetPx);
+  const overview = fitCamera(route, getFullRange(route), size, MAP_CONTROLS_INSET);
   const maxMetersPerPixel = MAX_ZOOM_OUT * overview.metersPerPixel;
   const { minX, minY, maxX, maxY } = getRouteBounds(route);
 

@@ -33,6 +33,5 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
     borderRadius: radii.pill,
     borderWidth: 2,
-    pointerEvents: 'none',
   },
 });

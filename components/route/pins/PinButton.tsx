@@ -11,7 +11,7 @@ import { Pin } from './Pin';
 interface PinButtonProps {
   cues: readonly PinnedCue[];
   size: number;
-  /** Without it the pin is decorative, and touches reach whatever is below. */
+  /** Without it the pin is decorative. */
   onPress?: (cues: readonly PinnedCue[]) => void;
 }
 
@@ -29,9 +29,7 @@ export function PinButton({ cues, size, onPress }: PinButtonProps) {
       {pin}
     </Touchable>
   ) : (
-    <View aria-hidden style={styles.decorative}>
-      {pin}
-    </View>
+    <View aria-hidden>{pin}</View>
   );
 }
 
@@ -42,5 +40,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  decorative: { pointerEvents: 'none' },
 });

@@ -1,27 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, radii, spacing } from '@/src/theme';
+import { applyOpacity, colors, radii } from '@/src/theme';
 
-export function PositionDot() {
+interface PositionDotProps {
+  color?: string;
+  haloSize?: number;
+}
+
+export function PositionDot({ color = colors.accent, haloSize = 24 }: PositionDotProps) {
   return (
-    <View style={styles.halo}>
-      <View style={styles.dot} />
+    <View
+      style={[
+        styles.halo,
+        { width: haloSize, height: haloSize, backgroundColor: applyOpacity(color, 0.3) },
+      ]}
+    >
+      <View style={[styles.dot, { borderColor: color }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  halo: {
-    padding: spacing.xs,
-    backgroundColor: applyOpacity(colors.accent, 0.25),
-    borderRadius: radii.pill,
-    pointerEvents: 'none',
-  },
+  halo: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   dot: {
     width: 16,
     height: 16,
     backgroundColor: colors.text,
-    borderColor: colors.accent,
     borderRadius: radii.pill,
     borderWidth: 3,
   },

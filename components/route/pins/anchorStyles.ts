@@ -12,6 +12,6 @@ export const anchorStyles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
   },
+  decorative: { pointerEvents: 'none' },
 });

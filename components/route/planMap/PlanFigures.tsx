@@ -12,15 +12,18 @@ import { hasElevation } from '@/src/route/elevation';
 import type { Route } from '@/src/route/route';
 import { colors, sizes } from '@/src/theme';
 
+import type { SizeClass } from '../sizeClass';
+
 const NO_VALUE = '–';
 
 interface PlanFiguresProps {
   plan: Plan;
   route: Route;
+  sizeClass: SizeClass;
   onFuelPress: () => void;
 }
 
-export function PlanFigures({ plan, route, onFuelPress }: PlanFiguresProps) {
+export function PlanFigures({ plan, route, sizeClass, onFuelPress }: PlanFiguresProps) {
   const { t } = useTranslation();
   const { formatDistance, formatLength, formatQuantity } = useFormatter();
   const formatChange = (changeM: number) =>
@@ -34,6 +37,7 @@ export function PlanFigures({ plan, route, onFuelPress }: PlanFiguresProps) {
   const { total, hourlyAverage } = summarizeFuel(plan, route);
   const amount = formatQuantity((hourlyAverage ?? total).carbohydrateG, 'g');
   const carbohydrate = hourlyAverage ? t('route.figures.perHour', { amount }) : amount;
+  const valueVariant = sizeClass === 'compact' ? 'label' : 'figure';
 
   return (
     <Row style={styles.figures}>
@@ -42,7 +46,7 @@ export function PlanFigures({ plan, route, onFuelPress }: PlanFiguresProps) {
           <Text variant="caption" color={colors.muted}>
             {label}
           </Text>
-          <Text variant="figure">{value}</Text>
+          <Text variant={valueVariant}>{value}</Text>
         </View>
       ))}
       <Touchable
@@ -56,7 +60,7 @@ export function PlanFigures({ plan, route, onFuelPress }: PlanFiguresProps) {
           </Text>
           <Icon name="chevron-forward" size={12} color={colors.accent} />
         </Row>
-        <Text variant="figure">{carbohydrate}</Text>
+        <Text variant={valueVariant}>{carbohydrate}</Text>
       </Touchable>
     </Row>
   );

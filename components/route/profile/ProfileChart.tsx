@@ -82,6 +82,7 @@ export function ProfileChart({
           plot={plot}
           distanceM={group[0].distanceFromStartM}
           y={PIN_CENTER_Y}
+          isInteractive={onCuesPress !== undefined}
         >
           <PinButton cues={group} size={PIN_SIZE} onPress={onCuesPress} />
         </ProfileAnchor>

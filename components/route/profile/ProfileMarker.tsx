@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     width: 1.5,
     backgroundColor: colors.text,
   },
-  head: { transform: [{ translateY: PIN_CENTER_Y }], pointerEvents: 'none' },
+  head: { transform: [{ translateY: PIN_CENTER_Y }] },
 });

@@ -1,4 +1,5 @@
 import type { RouteCursor } from '../cursor';
+import type { Coordinate } from '../geo';
 import { findFloorIndex } from '../math';
 import {
   type Bounds,
@@ -74,30 +75,37 @@ export function isInBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point):
   return x >= minX && x <= maxX && y >= minY && y <= maxY;
 }
 
-function getRangeBounds(route: Route, range: DistanceRange): Bounds {
-  if (getSpanM(range) >= route.distanceM) return getRouteBounds(route);
-  const start = getPlanePoint(route, range.fromM);
-  const end = getPlanePoint(route, range.toM);
-  const inner = getBounds(route, {
-    firstIndex: findFloorIndex(route.cumDistM, range.fromM) + 1,
-    lastIndex: findFloorIndex(route.cumDistM, range.toM),
-  });
+function extendBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point): Bounds {
   return {
-    minX: Math.min(inner.minX, start.x, end.x),
-    minY: Math.min(inner.minY, start.y, end.y),
-    maxX: Math.max(inner.maxX, start.x, end.x),
-    maxY: Math.max(inner.maxY, start.y, end.y),
+    minX: Math.min(minX, x),
+    minY: Math.min(minY, y),
+    maxX: Math.max(maxX, x),
+    maxY: Math.max(maxY, y),
   };
 }
 
-/** The closest camera that shows `range`, clear of the map's edges and of `rightInsetPx`. */
+function getRangeBounds(route: Route, range: DistanceRange): Bounds {
+  if (getSpanM(range) >= route.distanceM) return getRouteBounds(route);
+  const innerBounds = getBounds(route, {
+    firstIndex: findFloorIndex(route.cumDistM, range.fromM) + 1,
+    lastIndex: findFloorIndex(route.cumDistM, range.toM),
+  });
+  const endPoints = [getPlanePoint(route, range.fromM), getPlanePoint(route, range.toM)];
+  return endPoints.reduce(extendBounds, innerBounds);
+}
+
+/** The closest camera that shows `range` and `extraCoordinate`, clear of the edges and `rightInsetPx`. */
 export function fitCamera(
   route: Route,
   range: DistanceRange,
   size: Size,
   rightInsetPx: number,
+  extraCoordinate?: Coordinate,
 ): Camera {
-  const { minX, minY, maxX, maxY } = getRangeBounds(route, range);
+  const rangeBounds = getRangeBounds(route, range);
+  const { minX, minY, maxX, maxY } = extraCoordinate
+    ? extendBounds(rangeBounds, projectCoordinate(getRoutePlane(route), extraCoordinate))
+    : rangeBounds;
   const marginPx = Math.max(MIN_MARGIN_PX, MARGIN_FRACTION * Math.min(size.width, size.height));
   const metersPerPixel = Math.max(
     MIN_METERS_PER_PIXEL,

@@ -4,13 +4,13 @@ import { sizes } from '@/src/theme';
 
 import { getButton, getTextbox, readStoredPlans } from './app';
 import { expect } from './fixtures';
+import { performTouch } from './touch';
 
 export const getProfile = (page) => page.getByRole('slider', { name: 'Elevation profile' });
 export const getMap = (page) => page.getByRole('group', { name: 'Route map' });
 export const getMapCursor = (page) => page.getByRole('img', { name: 'Chosen position' });
 export const getDistanceField = (page) => getTextbox(page, 'Distance from start');
-export const getProfilePins = (page) =>
-  getProfile(page).locator('xpath=ancestor::*[.//button][1]').getByRole('button');
+export const getProfilePins = (page) => getProfile(page).locator('../..').getByRole('button');
 
 export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -60,4 +60,25 @@ export async function saveCue(page, { kind, title } = {}) {
 export async function readCueDistancesM(page) {
   const [plan] = await readStoredPlans(page);
   return plan.cues.map((cue) => Math.round(cue.distanceFromStartM));
+}
+
+export async function dragOnProfile(page, fromM, toM) {
+  await performTouch(page, [
+    { from: await locateOnProfile(page, fromM), to: await locateOnProfile(page, toM) },
+  ]);
+}
+
+/** Moves two fingers, which start at `fromXs` and end at `toXs`, relative to `center`. */
+export async function moveTwoFingers(page, { x, y }, fromXs, toXs) {
+  await performTouch(
+    page,
+    fromXs.map((fromX, index) => ({ from: { x: x + fromX, y }, to: { x: x + toXs[index], y } })),
+  );
+}
+
+export const pinchOpen = (page, center) => moveTwoFingers(page, center, [-20, 20], [-110, 110]);
+
+export async function waitForMapToSettle(page) {
+  // This waits until the element has stopped moving.
+  await getMapCursor(page).scrollIntoViewIfNeeded();
 }
