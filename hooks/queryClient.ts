@@ -1,7 +1,7 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { i18n } from '@/src/i18n';
-import { showToast } from '@/src/store/toastStore';
+import { dismissToast, showToast } from '@/src/store/toastStore';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -18,6 +18,8 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
     mutationCache: new MutationCache({
+      // A retry makes the previous failure's message obsolete.
+      onMutate: dismissToast,
       onError(_error, _variables, _context, mutation) {
         const { errorMessage = i18n.t('common.saveFailed') } = mutation.meta ?? {};
         if (errorMessage !== null) showToast('error', errorMessage);

@@ -6,6 +6,7 @@ import type { PlanChange, PlanEdit } from '@/src/plan/planRepository';
 import type { PlanEntry, RouteKey } from '@/src/services/planStore';
 
 import { useRuntime, useServices } from './useRuntime';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 const LIST_KEY = ['planList'];
 const getPlanKey = (planId: string) => ['plan', planId];
@@ -46,7 +47,7 @@ export function useDeletePlan(onDeleted?: () => void) {
 export function useDuplicatePlan() {
   const { planRepository, services } = useRuntime();
   const { planStore, createId, clock } = services;
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn(plan: Plan) {
       const source = {
         ...(await planStore.readRoute(plan)),

@@ -12,9 +12,9 @@ import type { Route } from '@/src/route/route';
 import { useServices } from './useRuntime';
 import { useSettings } from './useSettings';
 
-const TICK_INTERVAL_MS = 50;
+const TICK_INTERVAL_MS = 100;
 /** Playback covers any course in this time, not counting the pauses at alerts. */
-const TRAVEL_DURATION_MS = 20_000;
+const TRAVEL_DURATION_MS = 15_000;
 const ALERT_PAUSE_MS = 2500;
 const SPEECH_MS_PER_CHARACTER = 75;
 

@@ -1,14 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { writeGpx } from '@/src/export/gpx/writeGpx';
 import { createSamplePlan } from '@/src/plan/sample/samplePlan';
 import { createSampleRoute } from '@/src/plan/sample/sampleRoute';
 
 import { useRuntime } from './useRuntime';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 export function useAddSamplePlan(onAdded: (planId: string) => void) {
   const { planRepository, services } = useRuntime();
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn() {
       const route = createSampleRoute();
       const plan = createSamplePlan(

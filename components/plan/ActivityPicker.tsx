@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -23,8 +24,13 @@ export function ActivityPicker({ value, onChange, isLabelHidden }: ActivityPicke
           icon={activityIcons[activity]}
           isSelected={activity === value}
           onPress={() => onChange(activity)}
+          style={styles.chip}
         />
       ))}
     </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexBasis: '40%', flexGrow: 1 },
+});

@@ -44,7 +44,7 @@ export function PlanMenuFlow({
     if (action === 'Rename' || action === 'Activity' || action === 'Delete') {
       setOverlayName(action);
     } else if (action === 'Duplicate') {
-      if (!duplicatePlan.isPending) duplicatePlan.mutate(plan, { onSuccess: handleDuplicated });
+      duplicatePlan.mutate(plan, { onSuccess: handleDuplicated });
     } else {
       onClose();
       onOpenScreen(action);

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { applyOpacity, colors, radii, sizes } from '@/src/theme';
 
@@ -15,6 +15,7 @@ interface ChipProps {
   isDisabled?: boolean;
   icon?: IconName;
   color?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -25,6 +26,7 @@ export function Chip({
   isDisabled = false,
   icon,
   color = colors.accent,
+  style,
 }: ChipProps) {
   const selectedSurface = { backgroundColor: applyOpacity(color, 0.14), borderColor: color };
   return (
@@ -34,7 +36,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       disabled={isDisabled}
-      style={[styles.chip, isSelected && selectedSurface]}
+      style={[styles.chip, isSelected && selectedSurface, style]}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
       <Text variant="label" color={isSelected ? color : colors.muted} style={styles.label}>
