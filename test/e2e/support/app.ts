@@ -86,3 +86,11 @@ export async function seedSamplePlan(page, overrides = {}) {
   const samplePlan = createSamplePlan(route, createIdSequence(), '2027-01-01T08:00:00.000Z');
   return { route, plan: await seedPlan(page, route, { ...samplePlan, ...overrides }) };
 }
+
+export function readRecordKeys(page) {
+  return page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => !key.startsWith('stand-in:'))
+      .sort(),
+  );
+}

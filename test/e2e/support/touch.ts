@@ -1,4 +1,6 @@
 const MOVE_STEP_COUNT = 12;
+/** Releasing in motion starts a fling, and Chromium suppresses the tap that stops a fling. */
+const HOLD_BEFORE_RELEASE_MS = 150;
 
 /** Moves one finger per path from its `from` point to its `to` point, with real touch events. */
 export async function performTouch(page, paths) {
@@ -14,6 +16,7 @@ export async function performTouch(page, paths) {
       })),
     });
   }
+  await page.waitForTimeout(HOLD_BEFORE_RELEASE_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
