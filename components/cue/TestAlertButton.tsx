@@ -25,21 +25,6 @@ export function TestAlertButton({ alert }: { alert?: AlertContent }) {
 
   return (
     <View style={styles.container}>
-      <Row>
-        <Button
-          label={t('alerts.test.now')}
-          icon="notifications"
-          isDisabled={isDisabled}
-          onPress={() => mutate('now')}
-          style={layout.fill}
-        />
-        <Button
-          label={t('alerts.test.delayed', { seconds: TEST_ALERT_DELAY_S })}
-          icon="timer-outline"
-          isDisabled={isDisabled}
-          onPress={() => mutate('delayed')}
-        />
-      </Row>
       {outcome === 'scheduled' && (
         <Notice
           title={t('alerts.test.lockPhone')}
@@ -57,6 +42,21 @@ export function TestAlertButton({ alert }: { alert?: AlertContent }) {
           <Button label={t('alerts.denied.openSettings')} onPress={permissions.openSettings} />
         </Notice>
       )}
+      <Row>
+        <Button
+          label={t('alerts.test.now')}
+          icon="notifications"
+          isDisabled={isDisabled}
+          onPress={() => mutate('now')}
+          style={layout.fill}
+        />
+        <Button
+          label={t('alerts.test.delayed', { seconds: TEST_ALERT_DELAY_S })}
+          icon="timer-outline"
+          isDisabled={isDisabled}
+          onPress={() => mutate('delayed')}
+        />
+      </Row>
     </View>
   );
 }

@@ -12,7 +12,7 @@ import { colors } from '@/src/theme';
 export function CutoffRow({ cue, cutoff, isResolved, marginS }: CutoffCheck) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const description = t('fuel.cutoffs.description', {
+  const description = t(`fuel.cutoffs.description.${cutoff.type}`, {
     distance: formatter.formatDistance(cue.distanceFromStartM),
     time: formatCutoff(cutoff, formatter),
   });

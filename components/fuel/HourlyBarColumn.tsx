@@ -26,7 +26,7 @@ export function HourlyBarColumn({ bar, index, nutrient }: HourlyBarColumnProps) 
   const quantity = formatIntake(nutrient, value, useFormatter());
   const [numeral] = quantity.split(/\s/);
   const labelKey = isBelowTarget ? 'fuel.hourly.barBelowTarget' : 'fuel.hourly.bar';
-  const backgroundColor = isBelowTarget ? applyOpacity(color, 0.5) : color;
+  const backgroundColor = isBelowTarget ? applyOpacity(color, 0.14) : color;
 
   return (
     <View
@@ -40,7 +40,12 @@ export function HourlyBarColumn({ bar, index, nutrient }: HourlyBarColumnProps) 
       </Text>
       <View style={styles.plot}>
         <View style={styles.track}>
-          <View style={[styles.bar, { height: valueFraction * PLOT_HEIGHT, backgroundColor }]} />
+          <View
+            style={[
+              styles.bar,
+              { height: valueFraction * PLOT_HEIGHT, backgroundColor, borderColor: color },
+            ]}
+          />
         </View>
         {targetFraction !== null && (
           <View
@@ -57,9 +62,16 @@ export function HourlyBarColumn({ bar, index, nutrient }: HourlyBarColumnProps) 
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, minWidth: 44, gap: 6 },
-  plot: { height: PLOT_HEIGHT, paddingHorizontal: spacing.xs },
-  track: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.raised, borderRadius: 6 },
-  bar: { borderRadius: 6 },
+  plot: { height: PLOT_HEIGHT, alignItems: 'center', paddingHorizontal: spacing.xs },
+  track: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 56,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.raised,
+    borderRadius: 6,
+  },
+  bar: { borderRadius: 6, borderWidth: 1.5 },
   target: {
     position: 'absolute',
     left: 0,

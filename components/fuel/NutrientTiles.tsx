@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useSettings';
 import type { FuelSummary } from '@/src/plan/fuel/fuelSummary';
-import { formatIntake, type Nutrient, NUTRIENTS } from '@/src/plan/fuel/intake';
+import { formatIntake, formatTotalIntake, type Nutrient, NUTRIENTS } from '@/src/plan/fuel/intake';
 import { applyOpacity, colors, radii, spacing } from '@/src/theme';
 
 import { nutrientStyles } from './nutrientStyles';
@@ -32,7 +32,7 @@ export function NutrientTiles({
       {NUTRIENTS.map((nutrient) => {
         const { color, icon } = nutrientStyles[nutrient];
         const name = t(`fuel.nutrient.${nutrient}`);
-        const totalText = formatIntake(nutrient, total[nutrient], formatter);
+        const totalText = formatTotalIntake(nutrient, total[nutrient], formatter);
         const caption = hourlyAverage
           ? t('fuel.perHour', {
               quantity: formatIntake(nutrient, hourlyAverage[nutrient], formatter),
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   name: { gap: 6 },
-  total: { marginTop: spacing.xs, fontSize: 22, lineHeight: 28 },
+  total: { marginTop: spacing.xs, fontSize: 20, lineHeight: 26 },
 });

@@ -6,11 +6,14 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { LabelStack } from '@/components/ui/LabelStack';
 import { useFormatter } from '@/hooks/useSettings';
 import type { CueContent } from '@/src/plan/cue';
-import { summarizeDelivery } from '@/src/plan/delivery/actionText';
+import { describeAction, summarizeDelivery } from '@/src/plan/delivery/actionText';
 import { colors } from '@/src/theme';
 
 export function PresetCard({ content, actionIcon }: { content: CueContent; actionIcon: IconName }) {
-  const summary = summarizeDelivery(content, useFormatter());
+  const formatter = useFormatter();
+  const { action, detail } = describeAction(content, formatter);
+  const summary =
+    [action, detail].filter(Boolean).join(' · ') || summarizeDelivery(content, formatter);
   return (
     <Card style={styles.card}>
       <CueKindAvatar kind={content.kind} />

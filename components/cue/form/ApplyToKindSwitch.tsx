@@ -14,7 +14,7 @@ interface ApplyToKindSwitchProps {
 export function ApplyToKindSwitch({ form, placement: { plan, cueId } }: ApplyToKindSwitchProps) {
   const { t } = useTranslation();
   const { kind } = form.content;
-  const isOn = useWatch({ control: form.control, name: 'appliesToKind' });
+  const bulkEditKind = useWatch({ control: form.control, name: 'bulkEditKind' });
   const count = plan.cues.filter((cue) => cue.kind === kind && cue.id !== cueId).length;
   if (count === 0) return null;
 
@@ -23,8 +23,8 @@ export function ApplyToKindSwitch({ form, placement: { plan, cueId } }: ApplyToK
     <SwitchRow
       label={t('cueForm.applyToKind.label', { kind: t(`common.cueKind.${kind}`) })}
       description={t(`cueForm.applyToKind.${hintKey}`, { count })}
-      value={isOn}
-      onValueChange={(value) => form.setField('appliesToKind', value)}
+      value={bulkEditKind === kind}
+      onValueChange={(isOn) => form.setField('bulkEditKind', isOn ? kind : null)}
     />
   );
 }

@@ -25,7 +25,6 @@ export function PresetPicker({ form }: { form: CueForm }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
         contentContainerStyle={styles.tiles}
       >
         {presets.map((preset) => (
@@ -45,9 +44,15 @@ export function PresetPicker({ form }: { form: CueForm }) {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 6 },
-  scroller: { marginHorizontal: -spacing.md },
-  tiles: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  // The tiles scroll to the edge of the screen, through the parent's padding.
+  group: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginRight: -spacing.md,
+    marginVertical: -spacing.xs,
+  },
+  tiles: { gap: spacing.sm, paddingRight: spacing.md },
   tile: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

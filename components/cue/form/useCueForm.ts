@@ -58,6 +58,8 @@ export function useCueForm(initialContent: CueContent) {
       handleSubmit((values) => onValid(readContent(values, content)))(),
     /** Copies the delivery to every cue of its kind, if the athlete chose that. */
     applyBulkEdit: (plan: Plan, savedContent: CueContent) =>
-      getValues('appliesToKind') ? applyDeliveryToKind(plan, savedContent) : plan,
+      getValues('bulkEditKind') === savedContent.kind
+        ? applyDeliveryToKind(plan, savedContent)
+        : plan,
   };
 }

@@ -29,7 +29,8 @@ export interface CueFormValues extends ActionDrafts {
   facts: FactKind[] | null;
   strength: AlertStrength | null;
   isSpoken: boolean;
-  appliesToKind: boolean;
+  /** The kind whose other cues receive this delivery. It has no effect once `kind` differs. */
+  bulkEditKind: CueKind | null;
 }
 
 export function formatOptionalInput(field: QuantityField, value: number | null): string {
@@ -110,6 +111,6 @@ export function createFormValues(
     facts: facts.join() === defaults.facts.join() ? null : facts,
     strength: alert.strength === defaults.alert.strength ? null : alert.strength,
     isSpoken: alert.isSpoken,
-    appliesToKind: false,
+    bulkEditKind: null,
   };
 }

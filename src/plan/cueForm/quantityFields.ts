@@ -9,10 +9,10 @@ import {
   drinkActionSchema,
   nutritionActionSchema,
 } from '../cueAction';
-import { formatExactDuration } from '../delivery/phrasing';
 import type { UnitSystem } from '../settings';
 import { DISPLAY_UNITS, METERS_PER_UNIT, MILLILITERS_PER_UNIT } from '../units/conversion';
-import { createFormatter, formatHoursMinutesSeconds, formatMinutesSeconds } from '../units/format';
+import { createFormatter, formatHoursMinutesSeconds } from '../units/format';
+import { formatExactDuration, formatMinutesInput } from '../units/formatInput';
 import { parseLength, parseMass, parseNumber, parseVolume } from '../units/parse';
 import { acceptValue, rejectText, type TextParser } from '../units/parseResult';
 import { parseDuration } from '../units/parseTime';
@@ -76,13 +76,16 @@ function createLengthField(units: UnitSystem): QuantityField {
   };
 }
 
+function formatHoursInput(durationS: number): string {
+  return formatHoursMinutesSeconds(durationS).replace(/:00$/, '');
+}
+
 function createDurationField(leadingUnit: 'h' | 'min', units: UnitSystem): QuantityField {
-  const formatClock = leadingUnit === 'h' ? formatHoursMinutesSeconds : formatMinutesSeconds;
   return {
     unit: i18n.t(`units.symbol.${leadingUnit}`),
     parse: roundParser((text) => parseDuration(text, leadingUnit)),
     formatValue: (durationS) => formatExactDuration(durationS, createFormatter(units)),
-    formatInput: (durationS) => formatClock(durationS).replace(/:00$/, ''),
+    formatInput: leadingUnit === 'h' ? formatHoursInput : formatMinutesInput,
   };
 }
 

@@ -3,10 +3,12 @@ import { i18n } from '@/src/i18n';
 import type { CueContent } from '../cue';
 import type { AidStationAction, HazardAction } from '../cueAction';
 import { formatCutoff } from '../cutoffs';
-import { collapseWhitespace, formatExactDuration, joinClauses } from './phrasing';
+import { joinClauses } from './phrasing';
 import { formatServings } from '../fuel/commonItems';
 import { getIntake } from '../fuel/intake';
+import { collapseWhitespace } from '../text';
 import type { Formatter } from '../units/format';
+import { formatExactDuration } from '../units/formatInput';
 
 /** `action` is the instruction and `detail` its supporting figures. Either can be empty. */
 interface ActionText {
@@ -35,7 +37,7 @@ function describeAidStation(
     detail: joinClauses([
       plannedStopS > 0 &&
         i18n.t('delivery.stop', { duration: formatExactDuration(plannedStopS, formatter) }),
-      cutoff && i18n.t('delivery.cutoff', { time: formatCutoff(cutoff, formatter) }),
+      cutoff && i18n.t(`delivery.cutoff.${cutoff.type}`, { time: formatCutoff(cutoff, formatter) }),
     ]),
   };
 }

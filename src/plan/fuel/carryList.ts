@@ -3,6 +3,7 @@ import { i18n } from '@/src/i18n';
 import type { Cue } from '../cue';
 import type { Plan } from '../plan';
 import { formatServings } from './commonItems';
+import { formatTotalIntake } from './intake';
 import type { Formatter } from '../units/format';
 
 /** What the cues between two resupply points consume. */
@@ -56,7 +57,7 @@ function sumSupplies(cues: readonly Cue[]): Supply[] {
 function formatSupply({ kind, item, quantity }: Supply, formatter: Formatter): string {
   if (kind === 'equipment') return item;
   if (kind === 'nutrition') return formatServings(item, quantity);
-  const volume = formatter.formatVolume(quantity);
+  const volume = formatTotalIntake('fluidMl', quantity, formatter);
   return i18n.t(item ? 'fuel.carry.drinkItem' : 'fuel.carry.drink', { volume, item });
 }
 

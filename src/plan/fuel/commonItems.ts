@@ -5,7 +5,6 @@ export const COMMON_FOODS = [
   { id: 'gel', carbohydrateG: 25, sodiumMg: null },
   { id: 'chew', carbohydrateG: 8, sodiumMg: null },
   { id: 'bar', carbohydrateG: 40, sodiumMg: null },
-  { id: 'banana', carbohydrateG: 25, sodiumMg: null },
   { id: 'salt_tablet', carbohydrateG: 0, sodiumMg: 250 },
 ] as const;
 
@@ -29,4 +28,10 @@ export function formatServings(item: string, amount: number): string {
   const food = COMMON_FOODS.find(({ id }) => getItemName(id) === item.toLowerCase());
   if (food) return i18n.t(`delivery.servings.${food.id}`, { count });
   return count === 1 ? item : `${count} × ${item}`;
+}
+
+/** The carbohydrate in `volumeMl` of a common drink; null for any other `item`. */
+export function estimateDrinkCarbohydrateG(item: string, volumeMl: number): number | null {
+  const drink = COMMON_DRINKS.find(({ id }) => getItemName(id) === item.toLowerCase());
+  return drink ? Math.round(drink.carbohydrateGPerMl * volumeMl) : null;
 }

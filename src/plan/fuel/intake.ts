@@ -1,3 +1,5 @@
+import { i18n } from '@/src/i18n';
+
 import type { CueContent } from '../cue';
 import type { Formatter } from '../units/format';
 
@@ -6,6 +8,7 @@ export const NUTRIENTS = ['carbohydrateG', 'fluidMl', 'sodiumMg', 'caffeineMg'] 
 export type Nutrient = (typeof NUTRIENTS)[number];
 export type Intake = Readonly<Record<Nutrient, number>>;
 
+const MILLILITERS_PER_LITER = 1000;
 const NO_INTAKE: Intake = { carbohydrateG: 0, fluidMl: 0, sodiumMg: 0, caffeineMg: 0 };
 
 export function mapNutrients<Value>(
@@ -43,4 +46,12 @@ export function getTotalIntake(cues: readonly CueContent[]): Intake {
 export function formatIntake(nutrient: Nutrient, value: number, formatter: Formatter): string {
   if (nutrient === 'fluidMl') return formatter.formatVolume(value);
   return formatter.formatQuantity(value, nutrient === 'carbohydrateG' ? 'g' : 'mg');
+}
+
+/** Like `formatIntake`, but a metric volume of a liter or more is in liters: "6.25 L". */
+export function formatTotalIntake(nutrient: Nutrient, value: number, formatter: Formatter): string {
+  const liters = value / MILLILITERS_PER_LITER;
+  return nutrient === 'fluidMl' && formatter.units === 'metric' && liters >= 1
+    ? i18n.t('fuel.liters', { value: Number(liters.toFixed(2)) })
+    : formatIntake(nutrient, value, formatter);
 }

@@ -49,7 +49,7 @@ describe('the action', () => {
         plannedStopS: 90,
         cutoff: { type: 'elapsed', elapsedS: 16_200 },
       },
-      'Food, drop bag. Stop 1 min 30 s, cutoff at 4 h 30 min. To do: Socks, Lamp.',
+      'Food, drop bag. Stop 1 min 30 s, cutoff after 4 h 30 min. To do: Socks, Lamp.',
     ],
     [
       'aid_station',

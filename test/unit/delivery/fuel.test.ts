@@ -160,8 +160,11 @@ describe('the carry list', () => {
     expect(listLegs(cues)[0].items).toEqual(['jacket']);
   });
 
-  it('follows imperial units', () => {
-    const cue = buildCue(route, 1000, { action: { item: 'water', volumeMl: 500 } });
-    expect(listLegs([cue], 'imperial')[0].items).toEqual(['17 fl oz of water']);
+  it.each([
+    ['metric', '1.25 L of water'],
+    ['imperial', '42 fl oz of water'],
+  ])('gives volumes in %s units', (units, expected) => {
+    const cue = buildCue(route, 1000, { action: { item: 'water', volumeMl: 1250 } });
+    expect(listLegs([cue], units)[0].items).toEqual([expected]);
   });
 });

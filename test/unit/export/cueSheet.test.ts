@@ -26,7 +26,7 @@ Distance **10.0 km** · Ascent **0 m** · Descent **0 m** · Goal **1 h 10 min**
 | Distance | Planned | Cue | What to do | Alert |
 | --- | --- | --- | --- | --- |
 | 3.0 km · +3.0 km | 23:58 · 18 min | Gel 1 · Nutrition | Take 1 gel · 25 g carbs · Left pocket · 7.0 km to go | 80 m radius |
-| 5.0 km · +2.0 km | Sun 00:10 · 30 min | Boathouse · Aid station | Water, crew · Stop 10 min, cutoff at 45 min · Swap flask · Finish in 5.0 km | 50 m radius · Reminder |
+| 5.0 km · +2.0 km | Sun 00:10 · 30 min | Boathouse · Aid station | Water, crew · Stop 10 min, cutoff after 45 min · Swap flask · Finish in 5.0 km | 50 m radius · Reminder |
 | 6.0 km · +1.0 km | Sun 00:26 · 46 min | Gel 2 · Nutrition | Take 1 gel · 25 g carbs · 4.0 km to go | 50 m radius |
 | 10.0 km · +4.0 km | Sun 00:50 · 1 h 10 min | Finish |  |  |
 

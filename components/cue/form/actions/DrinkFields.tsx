@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatOptionalInput } from '@/src/plan/cueForm/formValues';
-import { COMMON_DRINKS, type CommonDrink } from '@/src/plan/fuel/commonItems';
-import { getIntake } from '@/src/plan/fuel/intake';
+import {
+  COMMON_DRINKS,
+  estimateDrinkCarbohydrateG,
+  getItemName,
+} from '@/src/plan/fuel/commonItems';
 
 import { FieldRow } from '../FieldRow';
 import { QuantityInput } from '../QuantityInput';
@@ -12,10 +15,19 @@ import { CommonItemPicker } from './CommonItemPicker';
 export function DrinkFields({ form }: { form: CueForm }) {
   const { t } = useTranslation();
   const { control, content, fields, setField } = form;
+  if (content.kind !== 'drink') return null;
+  const { item, volumeMl, carbohydrateG } = content.action;
 
-  function fillCarbohydrate({ carbohydrateGPerMl }: CommonDrink) {
-    const carbohydrateG = Math.round(carbohydrateGPerMl * getIntake(content).fluidMl);
-    setField('drink.carbohydrate', formatOptionalInput(fields.carbohydrate, carbohydrateG));
+  function fillCarbohydrate(nextItem: string, nextVolumeMl: number) {
+    const estimateG = estimateDrinkCarbohydrateG(nextItem, nextVolumeMl);
+    setField('drink.carbohydrate', formatOptionalInput(fields.carbohydrate, estimateG));
+  }
+
+  /** An estimate follows the volume, but a value that the athlete typed does not. */
+  function rescaleCarbohydrate(volumeText: string) {
+    const result = fields.volume.parse(volumeText);
+    const isEstimate = carbohydrateG === estimateDrinkCarbohydrateG(item, volumeMl);
+    if (result.isValid && isEstimate) fillCarbohydrate(item, result.value);
   }
 
   return (
@@ -24,7 +36,7 @@ export function DrinkFields({ form }: { form: CueForm }) {
         form={form}
         name="drink.item"
         items={COMMON_DRINKS}
-        onSelect={fillCarbohydrate}
+        onSelect={({ id }) => fillCarbohydrate(getItemName(id), volumeMl)}
       />
       <FieldRow>
         <QuantityInput
@@ -32,6 +44,7 @@ export function DrinkFields({ form }: { form: CueForm }) {
           name="drink.volume"
           field={fields.volume}
           label={t('cueForm.volume')}
+          onChange={({ nativeEvent }) => rescaleCarbohydrate(nativeEvent.text)}
         />
         <QuantityInput
           control={control}
