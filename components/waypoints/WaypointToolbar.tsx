@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import type { WaypointSelection } from '@/hooks/useWaypointSelection';
 import type { CueKind } from '@/src/plan/cue';
 import { MAX_CUE_COUNT } from '@/src/plan/plan';
+import { isSuggested } from '@/src/plan/waypoints/selection';
 import { spacing } from '@/src/theme';
 
 /** The count of the selection, and its bulk controls. */
@@ -16,6 +17,8 @@ export function WaypointToolbar({ selection }: { selection: WaypointSelection })
   const { t } = useTranslation();
   const { candidates, capacity, selectedCount, isFull, isSelected, toggleGroup } = selection;
   const listOfKind = (kind: CueKind) => candidates.filter(({ content }) => content.kind === kind);
+  const isPartlySuggested = candidates.some(isSuggested) && !candidates.every(isSuggested);
+  const selectLabelKey = isPartlySuggested ? 'waypoints.selectSuggested' : 'waypoints.selectAll';
   const itemKinds = candidates.map(({ content }) => content.kind);
 
   return (
@@ -27,7 +30,7 @@ export function WaypointToolbar({ selection }: { selection: WaypointSelection })
         />
         <Chip
           role="button"
-          label={t(selectedCount > 0 ? 'waypoints.deselectAll' : 'waypoints.selectAll')}
+          label={t(selectedCount > 0 ? 'waypoints.deselectAll' : selectLabelKey)}
           isDisabled={capacity === 0}
           onPress={() => toggleGroup(candidates)}
         />

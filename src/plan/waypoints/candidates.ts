@@ -1,8 +1,9 @@
-import { findPasses, getPassLabels } from '@/src/route/passes';
+import { getPassLabels } from '@/src/route/passes';
 import type { Route, Waypoint } from '@/src/route/route';
 
 import type { Cue, CueContent } from '../cue';
 import { createWaypointContent } from './waypointContent';
+import { findWaypointPasses, isIncidentalPass } from './waypointPasses';
 
 /** Beyond this, a waypoint marks something near the course, such as a car park, not on it. */
 const MAX_ON_COURSE_OFFSET_M = 150;
@@ -19,6 +20,8 @@ export interface WaypointCandidate {
   /** Null if the route passes the waypoint once. */
   readonly passLabel: string | null;
   readonly isFarOff: boolean;
+  /** The waypoint is probably meant for another of its passes. */
+  readonly isIncidental: boolean;
   /** The plan already has a cue for this pass. */
   readonly isAdded: boolean;
 }
@@ -61,7 +64,7 @@ export function listWaypointCandidates(
 ): WaypointCandidate[] {
   const candidates = waypoints.flatMap((waypoint, waypointIndex) => {
     const content = createWaypointContent(waypoint, radiusM);
-    const passes = findPasses(route, waypoint);
+    const passes = findWaypointPasses(route, waypoint);
     const distancesM = passes.map((pass) => pass.distanceFromStartM);
     const passLabels = passes.length > 1 ? getPassLabels(route, distancesM) : [null];
     return passes.map(({ distanceFromStartM, offsetM }, passIndex) => ({
@@ -71,6 +74,7 @@ export function listWaypointCandidates(
       offsetM,
       passLabel: passLabels[passIndex],
       isFarOff: offsetM > MAX_ON_COURSE_OFFSET_M,
+      isIncidental: isIncidentalPass(content, distancesM, passIndex),
       isAdded: hasCueFor(existingCues, { content, distanceFromStartM }),
     }));
   });

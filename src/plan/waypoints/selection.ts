@@ -2,8 +2,8 @@ import type { WaypointCandidate } from './candidates';
 
 type CandidateIds = ReadonlySet<string>;
 
-function isSuggested({ isFarOff, isAdded }: WaypointCandidate): boolean {
-  return !isFarOff && !isAdded;
+export function isSuggested({ isFarOff, isIncidental, isAdded }: WaypointCandidate): boolean {
+  return !isFarOff && !isIncidental && !isAdded;
 }
 
 /** Adds `candidates` to `selectedIds` until it holds `capacity` ids. Notes yield to other kinds. */
@@ -27,8 +27,8 @@ export function suggestSelection(
 }
 
 /**
- * Deselects `group` if any of it is selected, and otherwise selects as much of it as fits.
- * A candidate that is already a cue is selected only on its own, so a bulk toggle adds no duplicate.
+ * Deselects `group` if any of it is selected. Otherwise selects its suggested candidates, or all of
+ * them if none is suggested, so that toggling a group twice restores its initial selection.
  */
 export function toggleSelection(
   selectedIds: CandidateIds,
@@ -38,6 +38,6 @@ export function toggleSelection(
   const groupIds = new Set(group.map(({ id }) => id));
   const otherIds = new Set([...selectedIds].filter((id) => !groupIds.has(id)));
   if (otherIds.size < selectedIds.size) return otherIds;
-  const additions = group.length === 1 ? group : group.filter(({ isAdded }) => !isAdded);
+  const additions = group.some(isSuggested) ? group.filter(isSuggested) : group;
   return extendSelection(selectedIds, additions, capacity);
 }

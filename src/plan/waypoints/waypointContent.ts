@@ -61,14 +61,18 @@ const KIND_PATTERNS: [CueKind, RegExp[]][] = [
   ['note', [createTermPattern('summit valley')]],
 ];
 
-/** Lowercase ASCII words, without negated ones such as "no water". */
+/** "No water" and "Col des Fontaines" do not mean that there is water. */
+const MISLEADING_PHRASE_PATTERN = /\b(no|sans|pas de?|senza|keine?|sin|col des?|col du) [a-z]+/g;
+
+/** Lowercase ASCII words and numbers, separated by single spaces. */
 function extractWords(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\b(no|sans|pas de|senza|kein|keine|sin) [a-z]+/g, '')
-    .replace(/[^a-z]+/g, ' ');
+    .replace(/\d+/g, ' $& ')
+    .replace(/[^a-z\d]+/g, ' ')
+    .replace(MISLEADING_PHRASE_PATTERN, '');
 }
 
 function matchKind(words: string): CueKind | undefined {

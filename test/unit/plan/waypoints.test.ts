@@ -30,6 +30,9 @@ describe('createWaypointContent', () => {
     [{ name: 'Kit check' }, 'equipment'],
     [{ name: 'Water Crag', symbol: 'Summit' }, 'note'],
     [{ name: 'Old hut', description: 'No water' }, 'note'],
+    [{ name: 'Cabane', description: 'Pas d’eau' }, 'note'],
+    [{ name: 'No. 2 water' }, 'drink'],
+    [{ name: 'Col des Fontaines' }, 'note'],
     [{ name: 'Maiden Castle' }, 'note'],
   ])('guesses that %j is of kind %s', (fields, expectedKind) => {
     expect(buildContent(fields).kind).toBe(expectedKind);
@@ -90,6 +93,11 @@ describe('listWaypointCandidates', () => {
     expect(candidate).toMatchObject({ offsetM: expect.closeTo(400, 0), isFarOff: true });
   });
 
+  test('lists a remote waypoint once', () => {
+    const waypoints = [buildWaypoint('Airport', 2000, { eastM: 80_000 })];
+    expect(listCandidates(waypoints, { route: buildOutAndBack(5000) })).toHaveLength(1);
+  });
+
   test('lists both passes of an out-and-back', () => {
     const route = buildOutAndBack(5000);
     expect(listCandidates([buildWaypoint('Water', 3000)], { route })).toMatchObject([
@@ -146,8 +154,23 @@ describe('selection', () => {
     expect(toggleSelection(suggestSelection(candidates, 100), candidates, 100).size).toBe(0);
   });
 
-  test('selects a group without its added waypoints', () => {
-    const ids = toggleSelection(new Set(), candidates, 100);
-    expect(getTitles(ids)).toEqual(['Church', 'Aid 1', 'Car park']);
+  test('selects the suggested candidates of a group', () => {
+    expect(getTitles(toggleSelection(new Set(), candidates, 100))).toEqual(['Church', 'Aid 1']);
+  });
+
+  test('selects a far-off candidate on its own', () => {
+    expect(getTitles(toggleSelection(new Set(), [candidates[2]], 100))).toEqual(['Car park']);
+  });
+
+  test.each([
+    ['Start', 0, [0]],
+    ['Finish line', 0, [10_000]],
+    ['Start/Finish', 0, [0, 10_000]],
+    ['Aid station on a short spur', 4900, [4900]],
+  ])('on an out-and-back, suggests %j at %d m for the passes at %j', (name, northM, expectedM) => {
+    const passes = listCandidates([buildWaypoint(name, northM)], { route: buildOutAndBack(5000) });
+    const ids = suggestSelection(passes, 100);
+    const suggested = passes.filter(({ id }) => ids.has(id));
+    expect(suggested.map((pass) => Math.round(pass.distanceFromStartM))).toEqual(expectedM);
   });
 });
