@@ -10,6 +10,8 @@ const DIP_TOLERANCE = { fraction: 0.15, minM: 10, maxM: 60 };
 
 export const MIN_CLIMB_GAIN_M = 20;
 export const MIN_CLIMB_GRADE = 0.03;
+/** Of the route's largest gain. A hill that matters on a city course is noise in the mountains. */
+const MIN_RELATIVE_GAIN = 0.05;
 
 export interface Climb {
   /** Distances from the start of the route. */
@@ -33,7 +35,7 @@ function sampleSections(route: Route): Sample[][] {
   const intervalCount = Math.ceil(route.distanceM / SAMPLE_SPACING_M);
   const sections: Sample[][] = [[]];
   for (let index = 0; index <= intervalCount; index++) {
-    const distanceM = (index / intervalCount) * route.distanceM;
+    const distanceM = Math.min(index * SAMPLE_SPACING_M, route.distanceM);
     const elevationM = getElevationAt(route, distanceM);
     if (elevationM === null) sections.push([]);
     else sections[sections.length - 1].push({ distanceM, elevationM });
@@ -87,8 +89,11 @@ function findRises(samples: readonly Sample[]): Climb[] {
 }
 
 /** The route's climbs in course order. They never overlap, and none spans an elevation gap. */
-export const findClimbs = memoizeByRoute((route): readonly Climb[] =>
-  sampleSections(route)
+export const findClimbs = memoizeByRoute((route): readonly Climb[] => {
+  const rises = sampleSections(route)
     .flatMap(findRises)
-    .filter(({ gainM, grade }) => gainM >= MIN_CLIMB_GAIN_M && grade >= MIN_CLIMB_GRADE),
-);
+    .filter(({ grade }) => grade >= MIN_CLIMB_GRADE);
+  const maxGainM = rises.reduce((maxM, { gainM }) => Math.max(maxM, gainM), 0);
+  const minGainM = Math.max(MIN_CLIMB_GAIN_M, maxGainM * MIN_RELATIVE_GAIN);
+  return rises.filter(({ gainM }) => gainM >= minGainM);
+});

@@ -53,6 +53,10 @@ test('ignores undulation below the minimum gain', () => {
   expect(findClimbs(buildStraightRoute(5000, { getElevationM }))).toEqual([]);
 });
 
+test('ignores a hill that is small beside the largest climb', () => {
+  expect(findRangesKm([0, 40, 0, 400, 800, 1200])).toEqual([[2, 5]]);
+});
+
 test('finds no climb across an elevation gap', () => {
   expect(findRangesKm([0, 0, NaN, 900, 900])).toEqual([]);
 });
