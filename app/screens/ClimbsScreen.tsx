@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { RootNavigation, ScreenProps } from '@/app/navigation/routes';
 import { ClimbCard } from '@/components/climbs/ClimbCard';
+import { ClimbCueChip } from '@/components/climbs/ClimbCueChip';
 import { ClimbsOverview } from '@/components/climbs/ClimbsOverview';
 import { NoClimbs } from '@/components/climbs/NoClimbs';
 import { type LoadedPlan, PlanLoader } from '@/components/plan/PlanLoader';
-import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { useSettings } from '@/hooks/useSettings';
-import { type ClimbCueSuggestion, findCueAt, suggestClimbCues } from '@/src/plan/climbCues';
+import { suggestClimbCues } from '@/src/plan/climbCues';
 import { createSchedule } from '@/src/plan/pacing/schedule';
-import type { Plan } from '@/src/plan/plan';
 import { findClimbs } from '@/src/route/climbs';
 
 export function ClimbsScreen({ route: { params } }: ScreenProps<'Climbs'>) {
@@ -37,6 +36,7 @@ export function ClimbsScreen({ route: { params } }: ScreenProps<'Climbs'>) {
 
 function ClimbList({ plan, route }: Pick<LoadedPlan, 'plan' | 'route'>) {
   const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
   const { defaultRadiusM } = useSettings();
   const climbs = findClimbs(route);
   const schedule = createSchedule(plan, route);
@@ -55,31 +55,15 @@ function ClimbList({ plan, route }: Pick<LoadedPlan, 'plan' | 'route'>) {
           schedule={schedule}
         >
           {suggestClimbCues(climbs, index, defaultRadiusM).map((suggestion) => (
-            <ClimbCueButton key={suggestion.placement} plan={plan} {...suggestion} />
+            <ClimbCueChip
+              key={suggestion.placement}
+              suggestion={suggestion}
+              cues={plan.cues}
+              onPress={(target) => navigation.navigate('CueEditor', { planId: plan.id, ...target })}
+            />
           ))}
         </ClimbCard>
       )}
-    />
-  );
-}
-
-function ClimbCueButton({
-  plan,
-  placement,
-  distanceM,
-  content,
-}: ClimbCueSuggestion & { plan: Plan }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
-  const cue = findCueAt(plan.cues, distanceM);
-  const target = cue ? { cueId: cue.id } : { distancesM: [distanceM], initialContent: content };
-
-  return (
-    <Button
-      label={t(`climbs.${cue ? 'editCue' : 'addCue'}.${placement}`)}
-      icon={cue ? 'checkmark-circle' : 'add'}
-      onPress={() => navigation.navigate('CueEditor', { planId: plan.id, ...target })}
-      style={layout.fill}
     />
   );
 }

@@ -56,7 +56,7 @@ function GoalEditor({ plan, route }: LoadedPlan) {
           <StopField control={control} plan={plan} />
         </Card>
         <Card>
-          <StartTimeField control={control} />
+          <StartTimeField control={control} plan={plan} />
         </Card>
         {draftPlan && <GoalNotices plan={plan} draftPlan={draftPlan} route={route} />}
         {schedule && <SplitsTable plan={draftPlan} route={route} schedule={schedule} />}
@@ -69,6 +69,7 @@ function GoalEditor({ plan, route }: LoadedPlan) {
           <Button
             variant="filled"
             label={t('common.save')}
+            isDisabled={!isDirty}
             isBusy={isSaving}
             onPress={submitGoal}
             style={layout.fill}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RootNavigation, ScreenProps } from '@/app/navigation/routes';
 import { CueFormFields } from '@/components/cue/form/CueFormFields';
 import { type LoadedPlan, PlanLoader } from '@/components/plan/PlanLoader';
+import { CrowdingNotice } from '@/components/series/CrowdingNotice';
 import { SeriesNotice } from '@/components/series/SeriesNotice';
 import { SeriesPreview } from '@/components/series/SeriesPreview';
 import { SeriesRuleFields } from '@/components/series/SeriesRuleFields';
@@ -19,6 +20,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
+import { MAX_CUE_COUNT } from '@/src/plan/plan';
 import { hasElevation } from '@/src/route/elevation';
 import { colors } from '@/src/theme';
 
@@ -34,8 +36,7 @@ function SeriesEditor({ plan, route, seriesId }: LoadedPlan & { seriesId?: strin
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const editor = useSeriesEditor(plan, route, seriesId);
-  const { cueForm, ruleControl, draftRule, seriesLayout, isNew } = editor;
-  const distancesM = seriesLayout?.distancesM ?? [];
+  const { cueForm, ruleControl, draftRule, seriesLayout, previewCues, otherCues, isNew } = editor;
 
   return (
     <Screen>
@@ -44,10 +45,10 @@ function SeriesEditor({ plan, route, seriesId }: LoadedPlan & { seriesId?: strin
         {editor.hasDiverged && <Notice message={t('series.modified')} />}
         <SeriesPreview
           route={route}
-          otherCues={editor.otherCues}
+          capacity={MAX_CUE_COUNT - otherCues.length}
           content={cueForm.content}
           rule={draftRule}
-          distancesM={distancesM}
+          cues={previewCues}
         />
         <SeriesRuleFields control={ruleControl} />
         {seriesLayout && (
@@ -57,6 +58,7 @@ function SeriesEditor({ plan, route, seriesId }: LoadedPlan & { seriesId?: strin
             onSetGoal={() => navigation.navigate('Goal', { planId: plan.id })}
           />
         )}
+        <CrowdingNotice cues={previewCues} otherCues={otherCues} />
         {hasElevation(route) && (
           <SteepGradeSwitch
             control={ruleControl}
@@ -69,9 +71,9 @@ function SeriesEditor({ plan, route, seriesId }: LoadedPlan & { seriesId?: strin
         </Text>
         <CueFormFields
           form={cueForm}
-          plan={{ ...plan, cues: editor.otherCues }}
+          plan={{ ...plan, cues: otherCues }}
           route={route}
-          distanceM={distancesM[0] ?? 0}
+          distanceM={previewCues[0]?.distanceFromStartM ?? 0}
         />
       </ScrollContent>
       <Footer>
@@ -86,7 +88,7 @@ function SeriesEditor({ plan, route, seriesId }: LoadedPlan & { seriesId?: strin
           )}
           <Button
             variant="filled"
-            label={isNew ? t('timeline.addCues', { count: distancesM.length }) : t('common.save')}
+            label={isNew ? t('timeline.addCues', { count: previewCues.length }) : t('common.save')}
             isDisabled={!cueForm.canSave || seriesLayout?.distancesM.length === 0}
             isBusy={editor.isSaving}
             onPress={editor.submitSeries}

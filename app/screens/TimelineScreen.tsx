@@ -75,7 +75,7 @@ export function TimelineScreen(loadedPlan: LoadedPlan) {
         }
         renderItem={({ item }) => (
           <>
-            <LegRow leg={item.leg} />
+            <LegRow leg={item.leg} isCrowded={item.isCrowded} />
             <CueRow
               entry={item}
               onPress={() => actions.editCue(item.cue)}

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { RootNavigation, ScreenProps } from '@/app/navigation/routes';
-import { CuePreviewProfile } from '@/components/plan/CuePreviewProfile';
 import { type LoadedPlan, PlanLoader } from '@/components/plan/PlanLoader';
+import { ElevationProfile } from '@/components/route/ElevationProfile';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footer } from '@/components/ui/Footer';
 import { Header } from '@/components/ui/Header';
@@ -13,8 +12,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { WaypointChecklist } from '@/components/waypoints/WaypointChecklist';
-import { useEditPlan } from '@/hooks/usePlans';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
+import { useSingleFlightMutation } from '@/hooks/useSingleFlightMutation';
 import { useWaypointSelection } from '@/hooks/useWaypointSelection';
 import { createDefaultContent } from '@/src/plan/cueDefaults';
 import { upsertCues } from '@/src/plan/cueEdits';
@@ -42,29 +42,30 @@ export function WaypointsScreen({ route: { params } }: ScreenProps<'Waypoints'>)
 function WaypointPicker({ plan, route, waypoints }: LoadedPlan) {
   const { t } = useTranslation();
   const selection = useWaypointSelection(route, waypoints, plan.cues);
-  const { mutate, isPending, isSuccess } = useEditPlan(plan.id);
+  const { planRepository } = useRuntime();
   const count = selection.selectedCount;
+  const pins = selection.selectedCandidates.map((candidate) => ({
+    ...candidate,
+    ...candidate.content,
+  }));
 
-  function addCues() {
-    const cues = selection.createCues();
-    mutate((latestPlan) => upsertCues(latestPlan, cues), {
-      onSuccess: () => showToast('success', t('timeline.addedCues', { count })),
-    });
-  }
+  const {
+    mutate: addCues,
+    isPending,
+    isSuccess,
+  } = useSingleFlightMutation({
+    mutationFn: () =>
+      planRepository.update(plan.id, (latestPlan) =>
+        upsertCues(latestPlan, selection.createCues()),
+      ),
+    onSuccess: () => showToast('success', t('timeline.addedCues', { count })),
+  });
 
   return (
     <>
       <WaypointChecklist
         selection={selection}
-        header={
-          <Card>
-            <CuePreviewProfile
-              route={route}
-              existingCues={plan.cues}
-              newCues={selection.selectedCandidates}
-            />
-          </Card>
-        }
+        header={<ElevationProfile route={route} cues={pins} />}
       />
       <Footer>
         <Button

@@ -54,5 +54,5 @@ export function ClimbCard({ name, climb, route, schedule, children }: ClimbCardP
 
 const styles = StyleSheet.create({
   card: { marginTop: 12 },
-  actions: { alignItems: 'stretch' },
+  actions: { flexWrap: 'wrap' },
 });

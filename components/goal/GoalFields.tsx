@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
@@ -14,7 +14,7 @@ import type { Schedule } from '@/src/plan/pacing/schedule';
 import type { Plan } from '@/src/plan/plan';
 import { formatHoursMinutesSeconds } from '@/src/plan/units/format';
 import { formatExactDuration } from '@/src/plan/units/formatInput';
-import { colors } from '@/src/theme';
+import { colors, typography } from '@/src/theme';
 
 interface GoalFieldsProps {
   control: GoalFormControl;
@@ -72,19 +72,23 @@ export function GoalFields({ control, plan, schedule }: GoalFieldsProps) {
           {...getFieldProps('pace')}
         />
       </Row>
-      {error ? (
-        <Text variant="caption" color={colors.danger} role="alert">
-          {error}
-        </Text>
-      ) : (
-        <Text variant="caption" color={reading ? colors.accent : colors.muted}>
-          {reading ?? t('goal.intro')}
-        </Text>
-      )}
+      <View style={styles.message}>
+        {error ? (
+          <Text variant="caption" color={colors.danger} role="alert">
+            {error}
+          </Text>
+        ) : (
+          <Text variant="caption" color={reading ? colors.accent : colors.muted}>
+            {reading ?? t('goal.intro')}
+          </Text>
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-end' },
+  // Two lines are reserved, so that a change of message does not move the controls below it.
+  message: { minHeight: 2 * typography.caption.lineHeight },
 });

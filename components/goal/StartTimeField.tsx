@@ -8,12 +8,14 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { GoalFormControl } from '@/hooks/useGoalForm';
 import { useServices } from '@/hooks/useRuntime';
 import { formatStartLocalTime, suggestStartLocalTime } from '@/src/plan/pacing/startTime';
+import type { Plan } from '@/src/plan/plan';
 
-export function StartTimeField({ control }: { control: GoalFormControl }) {
+export function StartTimeField({ control, plan }: { control: GoalFormControl; plan: Plan }) {
   const { t } = useTranslation();
   const { clock, DateTimePicker } = useServices();
   const { value, onChange } = useController({ control, name: 'startLocalTime' }).field;
   const startDate = value === null ? null : parseISO(value);
+  const getInitialValue = () => plan.startLocalTime ?? suggestStartLocalTime(clock.getNowMs());
   const setStartDate = (date: Date) => onChange(formatStartLocalTime(date));
 
   return (
@@ -22,7 +24,7 @@ export function StartTimeField({ control }: { control: GoalFormControl }) {
         label={t('goal.start')}
         description={t('goal.startDescription')}
         value={startDate !== null}
-        onValueChange={(isOn) => onChange(isOn ? suggestStartLocalTime(clock.getNowMs()) : null)}
+        onValueChange={(isOn) => onChange(isOn ? getInitialValue() : null)}
       />
       {startDate && (
         <Row style={styles.pickers}>

@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { ParsedTextField } from '@/components/form/ParsedTextField';
 import { layout } from '@/components/ui/layout';
+import { useDisplayUnits } from '@/hooks/useDisplayUnits';
 import type { SeriesRuleControl } from '@/hooks/useSeriesRuleForm';
 import { useFormatter } from '@/hooks/useSettings';
-import { DISPLAY_UNITS } from '@/src/plan/units/conversion';
 import { formatExactDistance } from '@/src/plan/units/formatInput';
 import { parseDistance } from '@/src/plan/units/parse';
 
@@ -16,11 +14,11 @@ interface DistanceFieldProps {
 }
 
 export function DistanceField(props: DistanceFieldProps) {
-  const { t } = useTranslation();
+  const { distanceSymbol } = useDisplayUnits();
   const formatter = useFormatter();
   return (
     <ParsedTextField
-      unit={t(`units.symbol.${DISPLAY_UNITS[formatter.units].distance}`)}
+      unit={distanceSymbol}
       inputMode="decimal"
       returnKeyType="done"
       selectTextOnFocus

@@ -1,30 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CueKindAvatar } from '@/components/cue/CueKindAvatar';
-import { CuePreviewProfile } from '@/components/plan/CuePreviewProfile';
+import { ElevationProfile } from '@/components/route/ElevationProfile';
 import { Card } from '@/components/ui/Card';
 import { LabelStack } from '@/components/ui/LabelStack';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useSettings';
 import type { Cue, CueContent } from '@/src/plan/cue';
-import { MAX_CUE_COUNT } from '@/src/plan/plan';
 import type { SeriesRule } from '@/src/plan/series/seriesLayout';
-import { describeRule, describeSpan } from '@/src/plan/series/seriesText';
+import { describeRule } from '@/src/plan/series/seriesText';
 import type { Route } from '@/src/route/route';
+import { colors, spacing } from '@/src/theme';
 
 interface SeriesPreviewProps {
   route: Route;
-  otherCues: readonly Cue[];
   content: CueContent;
   rule: SeriesRule | null;
-  distancesM: readonly number[];
+  cues: readonly Cue[];
+  capacity: number;
 }
 
-export function SeriesPreview({ route, otherCues, content, rule, distancesM }: SeriesPreviewProps) {
+export function SeriesPreview({ route, content, rule, cues, capacity }: SeriesPreviewProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const capacity = t('series.capacity', { count: MAX_CUE_COUNT - otherCues.length });
 
   return (
     <Card style={styles.card}>
@@ -34,13 +34,24 @@ export function SeriesPreview({ route, otherCues, content, rule, distancesM }: S
           title={
             rule ? describeRule(content.title, rule.interval, formatter) : t('series.incomplete')
           }
-          description={`${describeSpan(distancesM, formatter)} · ${capacity}`}
+          description={t('series.count', { count: cues.length, capacity })}
         />
       </Row>
-      <CuePreviewProfile
-        route={route}
-        existingCues={otherCues}
-        newCues={distancesM.map((distanceFromStartM) => ({ content, distanceFromStartM }))}
+      <ElevationProfile route={route} cues={cues} height={124} />
+      <FlatList
+        horizontal
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        data={cues}
+        contentContainerStyle={styles.cues}
+        renderItem={({ item }) => (
+          <View accessible>
+            <Text variant="caption" color={colors.muted}>
+              {item.title}
+            </Text>
+            <Text variant="label">{formatter.formatDistance(item.distanceFromStartM)}</Text>
+          </View>
+        )}
       />
     </Card>
   );
@@ -48,4 +59,6 @@ export function SeriesPreview({ route, otherCues, content, rule, distancesM }: S
 
 const styles = StyleSheet.create({
   card: { padding: 12 },
+  // The height is reserved, so that the fields below do not move while a value is being typed.
+  cues: { minHeight: 36, gap: spacing.md },
 });

@@ -8,6 +8,7 @@ import { useSeriesRuleForm } from '@/hooks/useSeriesRuleForm';
 import { useSettings } from '@/hooks/useSettings';
 import type { Plan, Series } from '@/src/plan/plan';
 import {
+  createNumberedCues,
   getSeriesLayout,
   listOtherCues,
   matchesSeriesRule,
@@ -32,6 +33,9 @@ export function useSeriesEditor(plan: Plan, route: Route, seriesId: string | und
     route.distanceM,
   );
 
+  const seriesLayout = draftRule && getSeriesLayout(plan, route, { ...draftRule, id });
+  const distancesM = seriesLayout?.distancesM ?? [];
+
   function storeSeries(series: Series) {
     mutate((latestPlan) =>
       cueForm.applyBulkEdit(saveSeries(latestPlan, route, series, createId), series.template),
@@ -42,7 +46,8 @@ export function useSeriesEditor(plan: Plan, route: Route, seriesId: string | und
     cueForm,
     ruleControl: control,
     draftRule,
-    seriesLayout: draftRule && getSeriesLayout(plan, route, { ...draftRule, id }),
+    seriesLayout,
+    previewCues: createNumberedCues(cueForm.content, route, distancesM, String),
     otherCues: listOtherCues(plan, id),
     isNew: seriesId === undefined,
     hasDiverged: storedSeries !== undefined && !matchesSeriesRule(plan, route, storedSeries),

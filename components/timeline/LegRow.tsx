@@ -3,21 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useSettings';
+import { MIN_CUE_SPACING_M } from '@/src/plan/placing';
 import type { TimelineLeg } from '@/src/plan/timeline/timeline';
 import { colors, radii, spacing } from '@/src/theme';
 
 import { IconFigure } from './IconFigure';
-import { timelineMetrics } from './metrics';
 import { Rail } from './Rail';
 
 /** The distance, climb and planned time between two rows. */
-export function LegRow({ leg }: { leg: TimelineLeg }) {
+export function LegRow({ leg, isCrowded = false }: { leg: TimelineLeg; isCrowded?: boolean }) {
   const { t } = useTranslation();
   const { formatDuration, formatLength, formatProximity } = useFormatter();
   const distance = formatProximity(leg.distanceM);
   const ascent = leg.ascentM >= 1 ? formatLength(leg.ascentM) : null;
   const descent = leg.descentM >= 1 ? formatLength(leg.descentM) : null;
-  const summary = leg.movingTimeS ? `${distance} · ${formatDuration(leg.movingTimeS)}` : distance;
+  const extent = leg.movingTimeS ? `${distance} · ${formatDuration(leg.movingTimeS)}` : distance;
+  const summary = isCrowded
+    ? t('timeline.crowded', { spacing: formatLength(MIN_CUE_SPACING_M) })
+    : extent;
   const spokenParts = [
     summary,
     ascent && t('timeline.legAscent', { length: ascent }),
@@ -35,7 +38,7 @@ export function LegRow({ leg }: { leg: TimelineLeg }) {
         <Rail />
       </View>
       <View style={styles.figures}>
-        <Text variant="caption" color={colors.muted}>
+        <Text variant="caption" color={isCrowded ? colors.warning : colors.muted}>
           {summary}
         </Text>
         {ascent !== null && <IconFigure icon="arrow-up" value={ascent} />}
@@ -52,8 +55,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    marginTop: spacing.xs,
-    marginBottom: timelineMetrics.gap,
+    marginVertical: 10,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     backgroundColor: colors.card,

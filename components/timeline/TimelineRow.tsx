@@ -50,7 +50,11 @@ export function TimelineRow({
         {elapsedS !== null && (
           <IconFigure icon="stopwatch-outline" value={formatHoursMinutes(elapsedS)} />
         )}
-        {timeOfDay !== null && <IconFigure icon="time-outline" value={timeOfDay} />}
+        {timeOfDay !== null && (
+          <Text variant="caption" color={colors.accent}>
+            {timeOfDay}
+          </Text>
+        )}
       </View>
     </View>
   );

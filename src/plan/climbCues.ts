@@ -7,7 +7,7 @@ import { createDefaultContent } from './cueDefaults';
 /** Enough to finish a gel or to get poles out before the slope begins. */
 const LEAD_DISTANCE_M = 200;
 /** A cue this close to a suggested position already serves its purpose. */
-const MATCH_RANGE_M = 20;
+const MATCH_RANGE_M = 50;
 
 export interface ClimbCueSuggestion {
   readonly placement: 'before' | 'top';

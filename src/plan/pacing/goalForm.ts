@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { i18n } from '@/src/i18n';
 
 import { aidStationActionSchema } from '../cueAction';
-import { type Plan, planSchema } from '../plan';
+import { MAX_GOAL_TIME_S, type Plan, planSchema } from '../plan';
 import { applyCommonStop, getCommonStopS, type Goal } from './goal';
 import { getPaceNotation } from './pace';
 import { getMinMovingTimeS, getStoppedTimeS } from './schedule';
@@ -33,7 +33,8 @@ function parseGoalTime(
 ): ParseResult {
   const stoppedTimeS = getStoppedTimeS(cues, distanceM);
   const minMovingTimeS = getMinMovingTimeS(activity, distanceM);
-  const maxTimeS = stoppedTimeS + minMovingTimeS * MOVING_TIME_RANGE_FACTOR;
+  const maxMovingTimeS = minMovingTimeS * MOVING_TIME_RANGE_FACTOR;
+  const maxTimeS = Math.min(MAX_GOAL_TIME_S, stoppedTimeS + maxMovingTimeS);
   const result =
     basis === 'time'
       ? parsePlausibleDuration(text, maxTimeS)

@@ -8,6 +8,8 @@ import { DISPLAY_UNITS, METERS_PER_UNIT } from '../units/conversion';
 /** In kilometers or miles. */
 const SPLIT_LENGTHS = [1, 2, 5, 10, 20, 50, 100, 200];
 const MAX_SPLIT_COUNT = 12;
+/** A remainder shorter than this fraction of a split joins the split before it. */
+const MIN_SPLIT_FRACTION = 0.1;
 
 export interface Split {
   readonly toM: number;
@@ -18,14 +20,14 @@ export interface Split {
   readonly elapsedS: number;
 }
 
-/** Splits of a round length. The last one ends at the finish, and absorbs a short remainder. */
+/** Splits of a round length. The last one ends at the finish. */
 export function listSplits(schedule: Schedule, route: Route, units: UnitSystem): Split[] {
   const minLengthM = route.distanceM / MAX_SPLIT_COUNT;
   const lengthM =
     SPLIT_LENGTHS.map((length) => length * METERS_PER_UNIT[DISPLAY_UNITS[units].distance]).find(
       (candidateM) => candidateM >= minLengthM,
     ) ?? minLengthM;
-  const splitCount = Math.max(1, Math.round(route.distanceM / lengthM));
+  const splitCount = Math.max(1, Math.ceil(route.distanceM / lengthM - MIN_SPLIT_FRACTION));
 
   return Array.from({ length: splitCount }, (_, index) => {
     const fromM = index * lengthM;

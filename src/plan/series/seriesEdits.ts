@@ -31,23 +31,28 @@ function numberContent(template: CueContent, index: number): CueContent {
   };
 }
 
+export function createNumberedCues(
+  template: CueContent,
+  route: Route,
+  distancesM: readonly number[],
+  getId: (index: number) => string,
+): Cue[] {
+  return distancesM.map((distanceM, index) =>
+    createCue(getId(index), numberContent(template, index), route, distanceM),
+  );
+}
+
 /** Adds `series` with its numbered cues, replacing any series that has the same id. */
 export function saveSeries(plan: Plan, route: Route, series: Series, createId: () => string): Plan {
   // Reused ids keep a running guidance session from firing these cues again.
   const previousIds = listSeriesCues(plan, series.id).map(({ id }) => id);
-  const cues = getSeriesLayout(plan, route, series).distancesM.map((distanceM, index) => ({
-    ...createCue(
-      previousIds[index] ?? createId(),
-      numberContent(series.template, index),
-      route,
-      distanceM,
-    ),
-    seriesId: series.id,
-  }));
+  const getId = (index: number) => previousIds[index] ?? createId();
+  const { distancesM } = getSeriesLayout(plan, route, series);
+  const cues = createNumberedCues(series.template, route, distancesM, getId);
   const otherSeries = plan.series.filter(({ id }) => id !== series.id);
   return replaceCues({ ...plan, series: [...otherSeries, series] }, [
     ...listOtherCues(plan, series.id),
-    ...cues,
+    ...cues.map((cue) => ({ ...cue, seriesId: series.id })),
   ]);
 }
 

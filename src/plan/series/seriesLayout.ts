@@ -31,7 +31,7 @@ export interface SeriesLayout {
 
 function listSteps(from: number, to: number, step: number): number[] {
   const stepCount = Math.floor((to - from) / step + STEP_TOLERANCE);
-  return Array.from({ length: stepCount + 1 }, (_, index) => from + index * step);
+  return Array.from({ length: stepCount + 1 }, (_, index) => Math.min(to, from + index * step));
 }
 
 function listEvenDistances(rule: SeriesRule, plan: ScheduleInput, route: Route): number[] {

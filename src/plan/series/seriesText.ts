@@ -19,10 +19,10 @@ export function describeRule(
   });
 }
 
-/** "8 cues, 5.0 km to 40.0 km". */
+/** "8 cues, 5.0 km to 40.0 km". `distancesM` is ascending and not empty. */
 export function describeSpan(distancesM: readonly number[], { formatDistance }: Formatter): string {
   const count = distancesM.length;
-  if (count === 0) return i18n.t('series.emptySpan');
+
   return i18n.t('series.span', {
     count,
     first: formatDistance(distancesM[0]),

@@ -5,6 +5,7 @@ import type { Cue, CueKind } from '../cue';
 import { getCutoff, resolveCutoffS } from '../cutoffs';
 import { createSchedule } from '../pacing/schedule';
 import { formatPlannedTimeOfDay } from '../pacing/startTime';
+import { findCrowdedCue } from '../placing';
 import type { Plan } from '../plan';
 
 export interface TimelinePoint {
@@ -29,6 +30,8 @@ export interface TimelineEntry extends TimelineArrival {
   readonly cue: Cue;
   /** Negative if the planned arrival misses the cue's cutoff. Null if either is unknown. */
   readonly cutoffMarginS: number | null;
+  /** The previous listed cue is so close that both fire together. */
+  readonly isCrowded: boolean;
 }
 
 interface Timeline {
@@ -41,6 +44,10 @@ function getCutoffMarginS(plan: Plan, cue: Cue, elapsedS: number | null): number
   const cutoff = getCutoff(cue);
   const cutoffS = cutoff && resolveCutoffS(cutoff, plan);
   return cutoffS === null || elapsedS === null ? null : cutoffS - elapsedS;
+}
+
+function areCrowded(first: Cue, { id, distanceFromStartM }: Cue): boolean {
+  return findCrowdedCue([first], [{ id, distanceM: distanceFromStartM }]) !== undefined;
 }
 
 /** With `kindFilter`, legs span the cues that it hides: aid station to aid station, for example. */
@@ -66,8 +73,14 @@ export function buildTimeline(plan: Plan, route: Route, kindFilter: CueKind | nu
   return {
     start: { distanceM: 0, elapsedS: null, timeOfDay: formatPlannedTimeOfDay(plan, 0) },
     entries: cues.map((cue, index) => {
-      const arrival = createArrival(cues[index - 1], cue.distanceFromStartM);
-      return { ...arrival, cue, cutoffMarginS: getCutoffMarginS(plan, cue, arrival.elapsedS) };
+      const previousCue: Cue | undefined = cues[index - 1];
+      const arrival = createArrival(previousCue, cue.distanceFromStartM);
+      return {
+        ...arrival,
+        cue,
+        cutoffMarginS: getCutoffMarginS(plan, cue, arrival.elapsedS),
+        isCrowded: previousCue !== undefined && areCrowded(previousCue, cue),
+      };
     }),
     finish: createArrival(cues.at(-1), route.distanceM),
   };
