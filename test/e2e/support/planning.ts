@@ -1,3 +1,4 @@
+import { buildCue } from '@/test/support/builders';
 import { buildProfileRoute } from '@/test/support/profiles';
 
 import { openSeededPlan, openTab, readStoredPlans, selectPlanMenuItem } from './app';
@@ -31,11 +32,18 @@ export async function setStartTime(page, date, time) {
   await page.getByLabel('Start time', { exact: true }).fill(time);
 }
 
-/** Waits until the stored plan's cues equal `expected`, as `[title, meters from the start]` pairs. */
+/** Builds `count` cues within the first 1.5 km, to fill a plan towards its limit. */
+export function buildFillerCues(route, count) {
+  return Array.from({ length: count }, (_, index) => buildCue(route, index * 15));
+}
+
+/** Waits until the stored plan's cues equal `expected`, each written as "Gel 1 at 5000 m". */
 export async function expectStoredCues(page, expected) {
   async function readCues() {
     const [{ cues }] = await readStoredPlans(page);
-    return cues.map(({ title, distanceFromStartM }) => [title, Math.round(distanceFromStartM)]);
+    return cues.map(
+      ({ title, distanceFromStartM }) => `${title} at ${Math.round(distanceFromStartM)} m`,
+    );
   }
   await expect.poll(readCues).toEqual(expected);
 }
