@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { RouteCursor } from '@/src/route/cursor';
 
@@ -19,16 +21,19 @@ export function InteractiveProfile({
   onTap,
   ...chartProps
 }: InteractiveProfileProps) {
+  const { t } = useTranslation();
   return (
-    <ProfileChart {...chartProps}>
-      {(plot) => (
-        <>
-          <ProfileTouchSurface plot={plot} cursor={cursor} onTap={onTap} />
-          <ProfileMarker plot={plot} cursor={cursor}>
-            {cursorPin}
-          </ProfileMarker>
-        </>
-      )}
-    </ProfileChart>
+    <View role="group" aria-label={t('route.profile.groupLabel')}>
+      <ProfileChart {...chartProps}>
+        {(plot) => (
+          <>
+            <ProfileTouchSurface plot={plot} cursor={cursor} onTap={onTap} />
+            <ProfileMarker plot={plot} cursor={cursor}>
+              {cursorPin}
+            </ProfileMarker>
+          </>
+        )}
+      </ProfileChart>
+    </View>
   );
 }

@@ -12,6 +12,9 @@ import { formatGrade, formatHoursMinutes, type Formatter } from './units/format'
 import { parseDistance } from './units/parse';
 import { acceptValue, type ParseResult, rejectText } from './units/parseResult';
 
+/** The most, in kilometers or miles, that showing a distance with one decimal adds to it. */
+const MAX_ROUNDING = 0.05;
+
 const getDistanceUnitM = ({ units }: Formatter) => METERS_PER_UNIT[DISPLAY_UNITS[units].distance];
 
 /** "10.0 km", or "10.05 km" where one decimal would hide the difference. */
@@ -25,7 +28,7 @@ export function parsePosition(text: string, route: Route, formatter: Formatter):
   const result = parseDistance(text, formatter.units);
   if (!result.isValid || result.value <= route.distanceM) return result;
   const distance = formatter.formatDistance(route.distanceM);
-  return formatter.formatDistance(result.value) === distance
+  return result.value - route.distanceM <= MAX_ROUNDING * getDistanceUnitM(formatter)
     ? acceptValue(route.distanceM)
     : rejectText(i18n.t('cueEditor.position.pastFinish', { distance }));
 }

@@ -97,13 +97,17 @@ export function getHeadingDegrees(
   );
 }
 
+/** 1 where the route runs the same way at both distances, and -1 where it runs opposite ways. */
+export function getHeadingCosine(route: Route, firstM: number, secondM: number): number {
+  const angleDegrees = getHeadingDegrees(route, firstM) - getHeadingDegrees(route, secondM);
+  return Math.cos(angleDegrees * RADIANS_PER_DEGREE);
+}
+
 /** "way out", "way back" or "pass 2 of 4" for each of the ascending distances of one spot. */
 export function getPassLabels(route: Route, distancesM: readonly number[]): string[] {
-  if (distancesM.length === 2) {
-    const [first, second] = distancesM.map((distanceM) => getHeadingDegrees(route, distanceM));
-    if (Math.cos((first - second) * RADIANS_PER_DEGREE) < MAX_OPPOSITE_COSINE) {
-      return [i18n.t('route.pass.wayOut'), i18n.t('route.pass.wayBack')];
-    }
+  const [firstM, secondM] = distancesM;
+  if (distancesM.length === 2 && getHeadingCosine(route, firstM, secondM) < MAX_OPPOSITE_COSINE) {
+    return [i18n.t('route.pass.wayOut'), i18n.t('route.pass.wayBack')];
   }
   return distancesM.map((_, index) =>
     i18n.t('route.pass.numbered', { number: index + 1, total: distancesM.length }),

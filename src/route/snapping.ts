@@ -7,7 +7,7 @@ import {
 } from './approaches';
 import { type Coordinate, getDistanceM } from './geo';
 import { clamp } from './math';
-import { findNearestPosition, findPassesWithin } from './passes';
+import { findNearestPosition, findPassesWithin, getHeadingCosine } from './passes';
 import { createPlane } from './plane';
 import { type DistanceRange, getRangeDistanceM, getSpanM } from './range';
 import { getPositionAt, type Route } from './route';
@@ -95,6 +95,22 @@ function slideTowards(
   return selectClosestDistance(fittingM, originM);
 }
 
+/** Rounds the first of the passes over one spot, and moves the others the same way on the ground. */
+function snapPasses(
+  route: Route,
+  passesM: readonly number[],
+  toleranceM: number,
+  unitM: number,
+): number[] {
+  const [firstM, ...laterM] = passesM;
+  // Rounding must not carry a pass around a nearby turnaround.
+  const maxShiftM = Math.min(...laterM.map((passM, index) => (passM - passesM[index]) / 4));
+  const roundM = snapDistance(route, firstM, Math.min(toleranceM, maxShiftM), unitM);
+  const followFirst = (passM: number) =>
+    clamp(passM + (roundM - firstM) * getHeadingCosine(route, firstM, passM), 0, route.distanceM);
+  return [roundM, ...laterM.map(followFirst)];
+}
+
 /** The distance of each pass under a tap, in course order. Empty for a tap far from the line. */
 export function resolveMapTap(route: Route, touch: MapTouch, unitM: number): number[] {
   const { coordinate, metersPerPixel } = touch;
@@ -102,25 +118,9 @@ export function resolveMapTap(route: Route, touch: MapTouch, unitM: number): num
   if (nearest.offsetM > MAX_TAP_OFFSET_PX * metersPerPixel) return [];
 
   const radiusM = Math.max(SAME_PATH_WIDTH_M, LEG_OVERLAP_PX * metersPerPixel);
-  const [firstM, ...laterM] = findPassesWithin(route, nearest, radiusM).map(
-    (pass) => pass.distanceFromStartM,
-  );
-  // Rounding must not carry the first pass around a nearby turnaround.
-  const maxShiftM = ((laterM.at(0) ?? Infinity) - firstM) / 4;
-  const roundM = snapDistance(
-    route,
-    firstM,
-    Math.min(TAP_SNAP_PX * metersPerPixel, maxShiftM),
-    unitM,
-  );
-  // Later passes follow the first, so that cues on every pass stand at the same spot.
-  const spot = getPositionAt(route, roundM);
-  return [
-    roundM,
-    ...laterM.map((fromM) =>
-      slideTowards(route, spot, { fromM, originM: fromM, bendM: SAME_PATH_WIDTH_M }),
-    ),
-  ];
+  const passes = findPassesWithin(route, nearest, radiusM);
+  const passesM = passes.map((pass) => pass.distanceFromStartM);
+  return snapPasses(route, passesM, TAP_SNAP_PX * metersPerPixel, unitM);
 }
 
 /** Where a pin at `distanceM`, picked up at `settledM`, moves to on its own pass. */

@@ -10,7 +10,8 @@ export const getProfile = (page) => page.getByRole('slider', { name: 'Elevation 
 export const getMap = (page) => page.getByRole('group', { name: 'Route map' });
 export const getMapCursor = (page) => page.getByRole('img', { name: 'Chosen position' });
 export const getDistanceField = (page) => getTextbox(page, 'Distance from start');
-export const getProfilePins = (page) => getProfile(page).locator('../..').getByRole('button');
+export const getProfilePins = (page) =>
+  page.getByRole('group', { name: 'Cues along the profile' }).getByRole('button');
 
 export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
