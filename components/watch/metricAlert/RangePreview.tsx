@@ -7,12 +7,13 @@ import { Text } from '@/components/ui/Text';
 import type { MetricAlertForm } from '@/hooks/useMetricAlertForm';
 import { BOUND_NAMES } from '@/src/plan/metricAlert';
 import { colors, spacing } from '@/src/theme';
-import { formatRange, getWording } from '@/src/watch/metricAlert/notation';
+import { getRangeParts, getWording } from '@/src/watch/metricAlert/notation';
 
 import { ZoneGauge } from './ZoneGauge';
 
 export function RangePreview({ form: { metric, range, notation } }: { form: MetricAlertForm }) {
   const { t } = useTranslation();
+  const rangeParts = range && getRangeParts(range, notation);
   const targetColor = range ? colors.success : colors.border;
   // A side with no bound is part of the target.
   const sides = BOUND_NAMES.map((name) =>
@@ -28,8 +29,13 @@ export function RangePreview({ form: { metric, range, notation } }: { form: Metr
         targetColor={targetColor}
         highColor={sides[1].color ?? targetColor}
       >
+        {!!rangeParts?.qualifier && (
+          <Text variant="label" color={colors.muted} isCentered>
+            {rangeParts.qualifier}
+          </Text>
+        )}
         <Text variant="title" color={range ? colors.text : colors.placeholder} isCentered>
-          {range ? formatRange(range, notation) : t('metricAlert.noRange')}
+          {rangeParts?.figure ?? t('metricAlert.noRange')}
         </Text>
         <Text variant="strong" color={colors.muted} isCentered>
           {notation.unit}

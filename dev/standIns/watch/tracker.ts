@@ -1,10 +1,6 @@
 import { createEngineState, type EngineEvent, type EngineState, step } from '@/src/guidance/engine';
-import {
-  type DeliveryMoment,
-  type DeliveryText,
-  fillDeliveryTemplate,
-} from '@/src/plan/delivery/deliveryTemplate';
-import { getStartTimeMs } from '@/src/plan/pacing/startTime';
+import { getRaceClock } from '@/src/guidance/session/raceClock';
+import { type DeliveryText, fillDeliveryTemplate } from '@/src/plan/delivery/deliveryTemplate';
 import { createFormatter } from '@/src/plan/units/format';
 import type { Route } from '@/src/route/route';
 import type { AlertPattern } from '@/src/services/alerts';
@@ -37,15 +33,6 @@ interface TrackerState {
 
 const IDLE_STATE: TrackerState = { session: null, cards: [], haptics: [] };
 
-function getMoment(payload: WatchPayload, state: EngineState, timeMs: number): DeliveryMoment {
-  const getElapsedS = (sinceMs: number | null) =>
-    sinceMs === null ? null : (timeMs - sinceMs) / 1000;
-  return {
-    raceTimeS: getElapsedS(state.startCrossedAtMs ?? getStartTimeMs(payload)),
-    cutoffClockS: getElapsedS(getStartTimeMs(payload) ?? state.startCrossedAtMs),
-  };
-}
-
 /** Follows a plan on the simulated watch, from its payload and the bench's GPS alone. */
 export function createWatchTracker(clock: Clock, gps: GpsSimulator, library: PlanLibrary) {
   const state = createPersistedStore('watch-session', IDLE_STATE);
@@ -75,7 +62,11 @@ export function createWatchTracker(clock: Clock, gps: GpsSimulator, library: Pla
     const cue = payload.cues.find(({ id }) => id === event.cueId);
     if (!cue) throw new Error(`The payload has no cue with cueId ${event.cueId}`);
     const reminderDistanceM = event.type === 'reminder' ? event.aheadM : undefined;
-    const moment = { ...getMoment(payload, engineState, event.timeMs), reminderDistanceM };
+    const raceClock = getRaceClock(
+      { session: { engine: engineState }, plan: payload },
+      event.timeMs,
+    );
+    const moment = { ...raceClock, reminderDistanceM };
     const delivery = fillDeliveryTemplate(cue.delivery, moment, createFormatter(payload.units));
     const card = { cueId: cue.id, clearsAtM: cue.distanceFromStartM + CARD_RANGE_M, delivery };
     state.setState({

@@ -10,10 +10,16 @@
   overflow-wrap: anywhere;
   scrollbar-width: none;
   border-radius: 54px;
+  /* The bezel. An outline paints over the content that scrolls under it. */
+  outline: 8px solid #000;
+  outline-offset: -8px;
   background: #000;
   font-size: 13px;
   line-height: 1.25;
   font-variant-numeric: tabular-nums;
+}
+.watch-screen:focus-visible {
+  box-shadow: 0 0 0 2px var(--accent);
 }
 .watch-screen > * {
   flex-shrink: 0;

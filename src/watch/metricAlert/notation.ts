@@ -55,12 +55,15 @@ export function getMetricNotation(
   }
 }
 
-/** "200–250", "over 200" or "under 250"; for pace, "slower than 4:30" or "faster than 5:00". */
-export function formatRange(range: MetricRange, { formatBound }: MetricNotation): string {
-  const bounds = [range.low, range.high].filter((bound) => bound !== null).map(formatBound);
-  if (bounds.length === 2) return bounds.join('–');
-  const side = range.low === null ? 'high' : 'low';
-  return i18n.t(`metricAlert.${getWording(range.metric)}.${side}.range`, { bound: bounds[0] });
+/** Splits "over 200" into its qualifier and its figure. "200–250" has an empty qualifier. */
+export function getRangeParts({ metric, low, high }: MetricRange, { formatBound }: MetricNotation) {
+  const figure = [low, high]
+    .filter((bound) => bound !== null)
+    .map(formatBound)
+    .join('–');
+  if (low !== null && high !== null) return { qualifier: '', figure };
+  const boundName = low === null ? 'high' : 'low';
+  return { qualifier: i18n.t(`metricAlert.${getWording(metric)}.${boundName}.qualifier`), figure };
 }
 
 /** "Power 200–250 W". */
@@ -70,11 +73,9 @@ export function describeMetricAlert(
   units: UnitSystem,
 ): string {
   const notation = getMetricNotation(range.metric, activity, units);
-  return i18n.t('metricAlert.description', {
-    metric: i18n.t(`metricAlert.metric.${range.metric}`),
-    range: formatRange(range, notation),
-    unit: notation.unit,
-  });
+  const { qualifier, figure } = getRangeParts(range, notation);
+  const metricName = i18n.t(`metricAlert.metric.${range.metric}`);
+  return [metricName, qualifier, figure, notation.unit].filter(Boolean).join(' ');
 }
 
 /** Selects the locale keys for a metric's bounds. A low pace is a fast one, which needs saying. */
