@@ -2,7 +2,7 @@ import { type Metric, METRICS_BY_ACTIVITY } from '@/src/plan/metricAlert';
 import type { Activity } from '@/src/plan/plan';
 import type { UnavailableStatus, WatchConnection } from '@/src/services/watchLink';
 
-export type MetricUnavailableReason = UnavailableStatus | 'no_report' | 'no_metrics';
+type MetricUnavailableReason = UnavailableStatus | 'no_report' | 'no_metrics';
 
 type MetricAvailability =
   | { readonly isAvailable: true; readonly metrics: readonly Metric[] }

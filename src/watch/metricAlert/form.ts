@@ -22,7 +22,7 @@ const formValuesSchema = z.object({
   bounds: z.record(z.enum(METRICS), z.object({ low: z.string(), high: z.string() })),
 });
 
-export type MetricAlertFormValues = z.infer<typeof formValuesSchema>;
+type MetricAlertFormValues = z.infer<typeof formValuesSchema>;
 
 function createBoundsSchema(metric: Metric, { unit, parseBound, formatBound }: MetricNotation) {
   const boundSchema = createOptionalParsedSchema((text) => {

@@ -36,7 +36,7 @@ export async function openWatchFace(page) {
   return page.getByRole('group', { name: 'Watch screen' });
 }
 
-export async function closeWatchFace(page) {
+async function closeWatchFace(page) {
   await getButton(page, 'Back to the app').tap();
 }
 
