@@ -61,13 +61,13 @@ test('a swipe deletes a cue, and undo restores it', async ({ page }) => {
   await expect(getButton(page, 'Gel, 4.0 km')).toBeVisible();
 });
 
-test('Duplicate opens a copy further along the course', async ({ page }) => {
+test('Duplicate opens a copy halfway to the finish', async ({ page }) => {
   await openTimeline(page, HILLY_ROUTE, { cues: [BOTTLE] });
   await getButton(page, 'Actions for Bottle').tap();
   await getButton(page, 'Duplicate').tap();
   await saveCue(page);
 
-  await expectStoredCues(page, ['Bottle at 1000 m', 'Bottle at 2000 m']);
+  await expectStoredCues(page, ['Bottle at 1000 m', 'Bottle at 11000 m']);
 });
 
 test('Duplicate is refused with the reason in a full plan', async ({ page }) => {
