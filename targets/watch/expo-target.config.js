@@ -1,6 +1,6 @@
 const { colors, cueKindColors } = require('../../src/theme');
 
-const { accent, onAccent, card, muted, success, warning, danger } = colors;
+const { accent, onAccent, muted, success, warning, danger } = colors;
 
 /** @type {import('@bacons/apple-targets/app.plugin').Config} */
 module.exports = {
@@ -12,5 +12,5 @@ module.exports = {
   icon: '../../assets/icon.png',
   entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   // Each entry becomes a color set in the asset catalog, which Theme.swift reads by name.
-  colors: { $accent: accent, onAccent, card, muted, success, warning, danger, ...cueKindColors },
+  colors: { $accent: accent, onAccent, muted, success, warning, danger, ...cueKindColors },
 };
