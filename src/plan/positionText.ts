@@ -70,6 +70,6 @@ export function describePasses(
   formatter: Formatter,
 ): string[] {
   return getPassLabels(route, distancesM).map((pass, index) =>
-    i18n.t('route.pass.option', { distance: formatPosition(distancesM[index], formatter), pass }),
+    i18n.t('route.pass.option', { distance: formatter.formatDistance(distancesM[index]), pass }),
   );
 }

@@ -2,6 +2,8 @@ import type { Route } from './route';
 
 /** At this span 50 m is about 30 px wide on a phone. */
 export const MIN_SPAN_M = 500;
+/** Zooming in and out again can leave a range a hair short of the start or the finish. */
+const ROUNDING_MARGIN_M = 0.001;
 
 /** A stretch of the route, by distance from the start. */
 export type DistanceRange = {
@@ -31,7 +33,7 @@ export function getRangeDistanceM(range: DistanceRange, fraction: number): numbe
 }
 
 export function isInRange({ fromM, toM }: DistanceRange, distanceM: number): boolean {
-  return distanceM >= fromM && distanceM <= toM;
+  return distanceM >= fromM - ROUNDING_MARGIN_M && distanceM <= toM + ROUNDING_MARGIN_M;
 }
 
 /** Moves `range` by `deltaM`, stopping at 0 and at `maxM`. */

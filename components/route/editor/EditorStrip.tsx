@@ -78,7 +78,7 @@ export function EditorStrip({ title, route, draft, screenSize }: EditorStripProp
 }
 
 const styles = StyleSheet.create({
-  profile: { paddingLeft: spacing.sm, paddingRight: spacing.md },
+  profile: { paddingHorizontal: spacing.md },
   map: {
     overflow: 'hidden',
     marginHorizontal: spacing.sm,

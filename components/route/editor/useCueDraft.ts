@@ -1,10 +1,11 @@
 import { useCueForm } from '@/components/cue/form/useCueForm';
-import { useEditPlan } from '@/hooks/usePlans';
-import { useServices } from '@/hooks/useRuntime';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSingleFlightMutation } from '@/hooks/useSingleFlightMutation';
 import type { Cue } from '@/src/plan/cue';
 import { removeCue, upsertCues } from '@/src/plan/cueEdits';
 import { createPlacedCues, type DraftSource, findCrowdedCue } from '@/src/plan/placing';
 import { MAX_CUE_COUNT, type Plan } from '@/src/plan/plan';
+import type { PlanEdit } from '@/src/plan/planRepository';
 import type { Route } from '@/src/route/route';
 
 import { useDistanceInput } from './useDistanceInput';
@@ -18,12 +19,13 @@ export function useCueDraft(
   route: Route,
   { storedCue, content, distancesM }: DraftSource,
 ) {
-  const { createId } = useServices();
-  const { mutate, isPending } = useEditPlan(plan.id);
+  const { services, planRepository } = useRuntime();
+  const { mutate, isPending } = useSingleFlightMutation({
+    mutationFn: (edit: PlanEdit) => planRepository.update(plan.id, edit),
+  });
   const form = useCueForm(content);
-  // The ids are fixed here, so that a second tap on Save replaces the cues of the first.
   const { hasMoved, ...positions } = usePlacements(() =>
-    distancesM.map((distanceM) => ({ id: storedCue?.id ?? createId(), distanceM })),
+    distancesM.map((distanceM) => ({ id: storedCue?.id ?? services.createId(), distanceM })),
   );
   const { cursor, placements } = positions;
   const distanceInput = useDistanceInput(route, cursor);

@@ -4,14 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Viewport } from '@/hooks/useViewport';
 import type { RouteCursor } from '@/src/route/cursor';
-import { type DistanceRange, getSpanM, MIN_SPAN_M, shiftRange, zoomRange } from '@/src/route/range';
+import {
+  type DistanceRange,
+  getSpanM,
+  isInRange,
+  MIN_SPAN_M,
+  shiftRange,
+  zoomRange,
+} from '@/src/route/range';
 import type { Route } from '@/src/route/route';
 
 import { ZoomButton } from './ZoomButton';
 
 const ZOOM_FACTOR = 3;
-/** Absorbs rounding when a range is compared with its limits. */
-const LIMIT_MARGIN_M = 1;
 
 interface ProfileControlsProps {
   route: Route;
@@ -25,8 +30,8 @@ export function ProfileControls({ route, viewport, cursor, canPan = false }: Pro
   const { t } = useTranslation();
   const { drawn: range, animateTo } = viewport;
   const spanM = getSpanM(range);
-  const isAtStart = range.fromM < LIMIT_MARGIN_M;
-  const isAtEnd = range.toM > route.distanceM - LIMIT_MARGIN_M;
+  const isAtStart = isInRange(range, 0);
+  const isAtEnd = isInRange(range, route.distanceM);
   const isZoomedIn = !isAtStart || !isAtEnd;
 
   const panBy = (deltaM: number) => animateTo(shiftRange(range, deltaM, route.distanceM));
@@ -58,7 +63,7 @@ export function ProfileControls({ route, viewport, cursor, canPan = false }: Pro
       />
       <ZoomButton
         direction="zoomIn"
-        isDisabled={spanM < MIN_SPAN_M + LIMIT_MARGIN_M}
+        isDisabled={Math.round(spanM) <= MIN_SPAN_M}
         onPress={() => zoomBy(ZOOM_FACTOR)}
       />
     </View>

@@ -1,11 +1,11 @@
 import { SAME_PATH_WIDTH_M, selectClosestDistance } from '../approaches';
 import { findPassesWithin, getHeadingDegrees } from '../passes';
-import { findRangesInBounds, type Point } from '../plane';
+import { type Bounds, type Point } from '../plane';
 import { type DistanceRange, isInRange } from '../range';
 import { getPositionAt, type Route } from '../route';
-import { type Camera, getPlanePoint, getVisibleBounds, isInBounds } from './camera';
+import { type Camera, getPlanePoint, getVisibleBounds } from './camera';
 import { getSeparation, type Size } from './path';
-import { getRoundStep, listMultiples } from './ticks';
+import { getRoundStep } from './ticks';
 
 const MIN_LABEL_INTERVAL_PX = 70;
 const ARROW_SLOTS_PER_LABEL = 4;
@@ -32,6 +32,25 @@ interface MarkOptions {
   readonly obstacles: readonly Point[];
 }
 
+/** The multiples of `stepM` along the route that are inside `bounds`. */
+function listVisibleSteps(
+  route: Route,
+  stepM: number,
+  { minX, minY, maxX, maxY }: Bounds,
+): LineMark[] {
+  const marks: LineMark[] = [];
+  let stepIndex = 0;
+  while (stepIndex * stepM <= route.distanceM) {
+    const distanceM = stepIndex * stepM;
+    const point = getPlanePoint(route, distanceM);
+    const outsideM = Math.max(minX - point.x, point.x - maxX, minY - point.y, point.y - maxY);
+    if (outsideM <= 0) marks.push({ distanceM, point });
+    // The line needs `outsideM` to come back into view. Half of it allows for the plane's distortion.
+    stepIndex += Math.max(1, Math.floor(outsideM / 2 / stepM));
+  }
+  return marks;
+}
+
 /** Where passes share a road, only one is marked: the first in `focusRange`, or else the first. */
 function isOnMarkedPass(route: Route, distanceM: number, focusRange: DistanceRange): boolean {
   const passesM = findPassesWithin(route, getPositionAt(route, distanceM), SAME_PATH_WIDTH_M).map(
@@ -50,18 +69,12 @@ export function placeMapMarks(
 ): MapMarks {
   const { metersPerPixel } = camera;
   const bounds = getVisibleBounds(camera, size);
-  const visibleRanges = findRangesInBounds(route, bounds);
 
   function placeEvery(stepM: number, avoidedPoints: readonly Point[]): LineMark[] {
-    const distancesM = visibleRanges.flatMap(({ firstIndex, lastIndex }) =>
-      listMultiples(stepM, route.cumDistM[firstIndex], route.cumDistM[lastIndex]),
-    );
     const marks: LineMark[] = [];
-    for (const distanceM of distancesM) {
-      const point = getPlanePoint(route, distanceM);
+    for (const { distanceM, point } of listVisibleSteps(route, stepM, bounds)) {
       const getGapPx = (other: Point) => getSeparation(point, other) / metersPerPixel;
       const isFree =
-        isInBounds(bounds, point) &&
         avoidedPoints.every((other) => getGapPx(other) >= OBSTACLE_CLEARANCE_PX) &&
         marks.every((mark) => getGapPx(mark.point) >= MIN_SPACING_PX) &&
         isOnMarkedPass(route, distanceM, focusRange);

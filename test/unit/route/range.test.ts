@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   createCenteredRange,
   getSpanM,
+  isInRange,
   MIN_SPAN_M,
   shiftRange,
   subtractRanges,
@@ -22,6 +23,16 @@ test('zoomRange stays on the route and above the minimum span', () => {
       expect(range.fromM).toBeGreaterThanOrEqual(0);
       expect(range.toM).toBeLessThanOrEqual(maxM);
       expect(Math.round(getSpanM(range))).toBeGreaterThanOrEqual(Math.min(MIN_SPAN_M, maxM));
+    }),
+  );
+});
+
+test('zooming in and out again shows the start and the finish', () => {
+  fc.assert(
+    fc.property(fc.double({ min: 2000, max: 400_000, noNaN: true }), (maxM) => {
+      const zoomedIn = zoomRange({ fromM: 0, toM: maxM }, 3, 0.7 * maxM, maxM);
+      const range = zoomRange(zoomedIn, 1 / 3, 0.7 * maxM, maxM);
+      expect([isInRange(range, 0), isInRange(range, maxM)]).toEqual([true, true]);
     }),
   );
 });
