@@ -6,6 +6,7 @@ import { basename } from 'node:path';
 import { suggestPlanName } from '@/src/plan/import/suggestions';
 import { getElevationChange } from '@/src/route/elevation';
 import { describeImportError } from '@/src/route/gpx/describeError';
+import { GpxError } from '@/src/route/gpx/gpxError';
 import { readGpxFile } from '@/src/route/gpx/readGpxFile';
 
 async function inspectFile(path: string) {
@@ -39,7 +40,8 @@ async function inspectFiles(paths: readonly string[]): Promise<void> {
       console.log(JSON.stringify(await inspectFile(path)));
     } catch (error) {
       const { title, message } = describeImportError(error);
-      console.log(JSON.stringify({ error: title, cause: message }));
+      const cause = error instanceof GpxError ? message : String(error);
+      console.log(JSON.stringify({ error: title, cause }));
       process.exitCode = 1;
     }
   }

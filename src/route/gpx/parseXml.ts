@@ -1,38 +1,27 @@
-import { decodeHTMLStrict } from 'entities/decode';
-import { type X2jOptions, type XMLMetaData, XMLParser } from 'fast-xml-parser';
+import { type X2jOptions, XMLParser } from 'fast-xml-parser';
 
 import { GpxError } from './gpxError';
 import { MAX_ELEMENT_COUNT, MAX_NESTING_DEPTH, MAX_POINT_COUNT, MAX_TEXT_LENGTH } from './limits';
 import type { XmlNode } from './xmlNode';
 
 const GPX_START_TAG = /<(?:[\w.-]+:)?gpx[\s/>]/;
-const GPX_END_TAG = /^<(?:\/(?:[\w.-]+:)?gpx\s*|[^]*\/)>$/;
 const HTML_START_TAG = /^<(?:!doctype\s+)?html/i;
 
 const PARSER_OPTIONS: X2jOptions = {
   preserveOrder: true,
-  captureMetaData: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
   ignorePiTags: true,
   parseTagValue: false,
+  processEntities: false,
+  cdataPropName: '#cdata',
   jPath: false,
   // These three skip work on each point's attributes: copying, type conversion and prefix removal.
   attributesGroupName: ':@',
   attributeValueProcessor: () => undefined,
   transformTagName: (name) => name.slice(name.indexOf(':') + 1),
   // A point's content stays raw text. Its time and sensor data are most of a file, and unused.
-  stopNodes: ['gpx.trk.trkseg.trkpt', 'gpx.rte.rtept'],
-  entityDecoder: {
-    // HTML's references are a superset of XML's, and web tools leak them into names.
-    decode: (text) => (text.includes('&') ? decodeHTMLStrict(text) : text),
-    addInputEntities(entities) {
-      if (Object.keys(entities).length > 0) throw new GpxError('too_complex');
-    },
-    setExternalEntities() {},
-    setXmlVersion() {},
-    reset() {},
-  },
+  stopNodes: ['..trkpt', '..rtept'],
 };
 
 /** Returns an `updateTag` callback that aborts the parse at the first element over a limit. */
@@ -56,17 +45,11 @@ function createLimitCheck(): X2jOptions['updateTag'] {
  */
 function hasOversizedText(xml: string): boolean {
   for (let offset = 0; offset + MAX_TEXT_LENGTH < xml.length; offset += MAX_TEXT_LENGTH) {
-    const isTagless = !xml.slice(offset, offset + MAX_TEXT_LENGTH).includes('<');
-    if (isTagless && !xml.startsWith('<!', xml.lastIndexOf('<', offset))) return true;
+    if (xml.slice(offset, offset + MAX_TEXT_LENGTH).includes('<')) continue;
+    const tagIndex = xml.lastIndexOf('<', offset);
+    if (!xml.startsWith('<!--', tagIndex) && !xml.startsWith('<![CDATA[', tagIndex)) return true;
   }
   return false;
-}
-
-/** The parser accepts truncated and unbalanced XML, in which `root` does not end at its own tag. */
-function isRootClosed(xml: string, root: Record<symbol, XMLMetaData>): boolean {
-  const { endIndex } = root[XMLParser.getMetaDataSymbol().valueOf()];
-  if (endIndex === undefined) return false;
-  return GPX_END_TAG.test(xml.slice(xml.lastIndexOf('<', endIndex - 1), endIndex));
 }
 
 function parseNodes(xml: string): XmlNode[] {
@@ -77,16 +60,26 @@ function parseNodes(xml: string): XmlNode[] {
   }
 }
 
+/**
+ * The parser accepts truncated and unbalanced XML. A sentinel element exposes both: it is the
+ * wrapper's last child only if `xml` closes exactly the elements that it opens.
+ */
+function parseRootElement(xml: string): XmlNode | undefined {
+  const [{ wrapper = [] }] = parseNodes(`<wrapper>${xml}<sentinel/></wrapper>`);
+  const elements = wrapper.filter((node) => node['#text'] === undefined);
+  if (!elements.at(-1)?.sentinel || elements.length > 2) throw new GpxError('malformed');
+  return elements.at(-2);
+}
+
 /** Returns the child nodes of the complete `<gpx>` element in `text`. */
 export function parseGpxElement(text: string): readonly XmlNode[] {
   const xml = text.trim();
   if (xml === '') throw new GpxError('empty');
   if (HTML_START_TAG.test(xml)) throw new GpxError('web_page');
   if (!GPX_START_TAG.test(xml)) throw new GpxError('not_gpx');
-  if (hasOversizedText(xml)) throw new GpxError('too_complex');
+  if (xml.includes('<!ENTITY') || hasOversizedText(xml)) throw new GpxError('too_complex');
 
-  const [root, ...extraRoots] = parseNodes(xml).filter((node) => node['#text'] === undefined);
+  const root = parseRootElement(xml);
   if (!root?.gpx) throw new GpxError('not_gpx');
-  if (extraRoots.length > 0 || !isRootClosed(xml, root)) throw new GpxError('malformed');
   return root.gpx;
 }

@@ -1,3 +1,5 @@
+import { decodeHTMLStrict } from 'entities/decode';
+
 /** An element or a text node in fast-xml-parser's `preserveOrder` output. */
 export type XmlNode = { readonly [Name in ElementName]?: readonly XmlNode[] } & {
   readonly '#text'?: string;
@@ -8,6 +10,9 @@ export type PointName = 'trkpt' | 'rtept';
 
 type ElementName =
   | PointName
+  | '#cdata'
+  | 'wrapper'
+  | 'sentinel'
   | 'gpx'
   | 'metadata'
   | 'trk'
@@ -27,12 +32,17 @@ export function getContents(nodes: readonly XmlNode[], name: ElementName): (read
   return nodes.map((node) => node[name]).filter((content) => content !== undefined);
 }
 
+function decodeText(node: XmlNode): string {
+  // HTML's references are a superset of XML's, and web tools leak them into names.
+  return node['#cdata']?.[0]['#text'] ?? decodeHTMLStrict(node['#text'] ?? '');
+}
+
 /** The first non-empty text at `path` below `nodes`, or an empty string. */
 export function getText(nodes: readonly XmlNode[], ...path: ElementName[]): string {
   const contents = path.reduce(
     (parents, name) => parents.flatMap((parent) => getContents(parent, name)),
     [nodes],
   );
-  const texts = contents.map((content) => content.map((node) => node['#text'] ?? '').join(''));
+  const texts = contents.map((content) => content.map(decodeText).join(''));
   return texts.map((text) => text.trim()).find(Boolean) ?? '';
 }
