@@ -7,6 +7,8 @@ import { getPositionAt, type Route, type RoutePosition } from '@/src/route/route
 const MAX_OFFSET_M = 200;
 /** Within this offset, the two files hold the same stretch of line. */
 const IDENTICAL_OFFSET_M = 0.5;
+/** Long enough to smooth out a street corner or a switchback. */
+const HEADING_WINDOW_M = 200;
 
 export interface RouteChange {
   readonly oldRoute: Route;
@@ -29,7 +31,9 @@ const SEARCHES: readonly Search[] = [true, false].flatMap((isDirected) => [
 function filterByHeading(route: Route, distancesM: number[], heading: number): number[] {
   return distancesM.filter(
     (distanceM) =>
-      Math.cos((getHeadingDegrees(route, distanceM) - heading) * RADIANS_PER_DEGREE) > 0,
+      Math.cos(
+        (getHeadingDegrees(route, distanceM, HEADING_WINDOW_M) - heading) * RADIANS_PER_DEGREE,
+      ) > 0,
   );
 }
 
@@ -44,13 +48,21 @@ function pairPasses(
     findPassesWithin(route, position, radiusM).map((pass) => pass.distanceFromStartM),
   );
   const oldM = selectClosestDistance(allOldM, position.distanceFromStartM);
-  const heading = getHeadingDegrees(oldRoute, oldM);
-  const oldPassesM = isDirected ? filterByHeading(oldRoute, allOldM, heading) : allOldM;
-  const newPassesM = isDirected ? filterByHeading(newRoute, allNewM, heading) : allNewM;
+  const pairInOrder = (oldPassesM: number[], newPassesM: number[]) => ({
+    oldM,
+    newM: newPassesM[oldPassesM.indexOf(oldM)],
+  });
 
-  if (oldPassesM.length === newPassesM.length)
-    return { oldM, newM: newPassesM[oldPassesM.indexOf(oldM)] };
-  if (!isDirected || newPassesM.length === 0) return null;
+  // The order of several passes is better evidence than their headings, which vary on a bend.
+  if (allOldM.length === allNewM.length && (allOldM.length > 1 || !isDirected))
+    return pairInOrder(allOldM, allNewM);
+  if (!isDirected) return null;
+
+  const heading = getHeadingDegrees(oldRoute, oldM, HEADING_WINDOW_M);
+  const oldPassesM = filterByHeading(oldRoute, allOldM, heading);
+  const newPassesM = filterByHeading(newRoute, allNewM, heading);
+  if (newPassesM.length === 0) return null;
+  if (oldPassesM.length === newPassesM.length) return pairInOrder(oldPassesM, newPassesM);
 
   // Passes were added or removed. If removed, the closest one may belong to another old pass.
   const newM = selectClosestDistance(newPassesM, oldM + shiftM);

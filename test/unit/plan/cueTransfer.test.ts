@@ -57,6 +57,12 @@ test('a cue follows its own leg although the other leg is now nearer', () => {
   expect(transferDistances(buildPath('0,0 0,5000 0,0'), newRoute, [8000])).toEqual(['moved 8080']);
 });
 
+test('a cue keeps its leg where a new bend points the other way', () => {
+  const oldRoute = buildPath('0,0 0,2000 0,0');
+  const newRoute = buildPath('0,0 -300,0 -300,1300 0,1300 0,700 300,700 0,700 0,1300');
+  expect(transferDistances(oldRoute, newRoute, [1000])).toEqual(['shifted 2200']);
+});
+
 test('a cue on a removed return leg does not land on the outward leg', () => {
   const loop = buildPath('0,0 0,5000 1000,5000 1000,0');
   expect(transferDistances(buildPath('0,0 0,5000 0,0'), loop, [8000])).toEqual(['unmatched 8000']);
