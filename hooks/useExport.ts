@@ -12,13 +12,14 @@ import { showToast } from '@/src/store/toastStore';
 
 import { useServices } from './useRuntime';
 import { useSettings } from './useSettings';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 export function useExport(plan: Plan, route: Route) {
   const { t } = useTranslation();
   const { exporter } = useServices();
   const context = { plan, route, units: useSettings().units };
 
-  const sharing = useMutation({
+  const sharing = useSingleFlightMutation({
     mutationFn(format: 'gpx' | 'pdf') {
       const fileName = createFileName(plan.name, format);
       return format === 'gpx'

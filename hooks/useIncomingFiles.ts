@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,19 +5,18 @@ import type { IncomingFile } from '@/src/services/documents';
 import { importStore } from '@/src/store/importStore';
 
 import { useServices } from './useRuntime';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 /** Returns a function that opens the system picker. `onPick` is not called if the user cancels. */
 export function useFilePicker(onPick: (file: IncomingFile) => void): () => void {
   const { t } = useTranslation();
   const { fileInbox } = useServices();
-  const { mutate, isPending } = useMutation({
+  const { mutate } = useSingleFlightMutation({
     mutationFn: () => fileInbox.pickFile(),
     onSuccess: (file) => file && onPick(file),
     meta: { errorMessage: t('import.pickerFailed') },
   });
-  return () => {
-    if (!isPending) mutate();
-  };
+  return () => mutate();
 }
 
 /** Returns a function that lets the user pick a file, then calls `openImportScreen`. */

@@ -37,7 +37,11 @@ export function ImportForm({ file, onSaved }: ImportFormProps) {
     id,
     distanceFromStartM,
   }));
-  const { planId, savePlan, isSaving, isSaved } = useImportPlan(file, portablePlan);
+  const {
+    mutate: savePlan,
+    isPending: isSaving,
+    data: savedPlan,
+  } = useImportPlan(file, portablePlan);
   const { success: isNameValid, data: name } = planNameSchema.safeParse(nameText);
   const isDirty = nameText !== defaults.name || activity !== defaults.activity || selection.isDirty;
 
@@ -69,8 +73,8 @@ export function ImportForm({ file, onSaved }: ImportFormProps) {
       </Footer>
       <UnsavedChangesGuard
         hasUnsavedChanges={isDirty}
-        isSaved={isSaved}
-        onLeave={() => onSaved(planId)}
+        isSaved={savedPlan !== undefined}
+        onLeave={() => savedPlan && onSaved(savedPlan.id)}
       />
     </>
   );

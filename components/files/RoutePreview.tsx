@@ -5,10 +5,11 @@ import { ElevationProfile } from '@/components/route/ElevationProfile';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { StatRow } from '@/components/ui/StatRow';
+import { useRouteStats } from '@/hooks/useRouteStats';
 import { useServices } from '@/hooks/useRuntime';
 import { useFormatter } from '@/hooks/useSettings';
 import { listImportWarnings } from '@/src/plan/import/warnings';
-import { getElevationChange, hasElevation } from '@/src/route/elevation';
+import { hasElevation } from '@/src/route/elevation';
 import type { GpxDocument } from '@/src/route/gpx/parseGpx';
 import type { PinnedCue } from '@/src/services/routeMap';
 import { spacing } from '@/src/theme';
@@ -24,9 +25,7 @@ export function RoutePreview({ document, cues }: RoutePreviewProps) {
   const { RouteMapView } = useServices();
   const formatter = useFormatter();
   const { route } = document;
-  const { ascentM, descentM } = getElevationChange(route);
-  const formatChange = (changeM: number) =>
-    hasElevation(route) ? formatter.formatLength(changeM) : '–';
+  const stats = [...useRouteStats(route), { label: t('common.cues'), value: String(cues.length) }];
 
   return (
     <>
@@ -35,14 +34,7 @@ export function RoutePreview({ document, cues }: RoutePreviewProps) {
           <RouteMapView route={route} cues={cues} />
         </View>
         <View style={styles.details}>
-          <StatRow
-            stats={[
-              { label: t('common.distance'), value: formatter.formatDistance(route.distanceM) },
-              { label: t('common.ascent'), value: formatChange(ascentM) },
-              { label: t('common.descent'), value: formatChange(descentM) },
-              { label: t('common.cues'), value: String(cues.length) },
-            ]}
-          />
+          <StatRow stats={stats} />
           <ElevationProfile route={route} cues={cues} height={hasElevation(route) ? 128 : 96} />
         </View>
       </Card>
