@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +5,13 @@ import type { AlertContent } from '@/src/plan/delivery/deliverAlert';
 import { sendTestAlert, TEST_ALERT_DELAY_S } from '@/src/plan/delivery/testAlert';
 
 import { useServices } from './useRuntime';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 /** The mutation's `data` is the last outcome, and resets once that no longer holds. */
 export function useTestAlert(alert: AlertContent) {
   const { t } = useTranslation();
   const services = useServices();
-  const mutation = useMutation({
+  const mutation = useSingleFlightMutation({
     mutationFn: (timing: 'now' | 'delayed') => sendTestAlert(services, alert, timing),
     meta: { errorMessage: t('alerts.test.failed') },
   });

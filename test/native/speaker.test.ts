@@ -13,14 +13,15 @@ jest.mock('expo-audio', () => ({
 
 const isSessionActive = () => setIsAudioActiveAsync.mock.lastCall[0];
 
-async function endUtterance(index, callbackName = 'onDone') {
+async function emitSpeechEvent(index, callbackName) {
   const [, options] = Speech.speak.mock.calls[index];
   options[callbackName]();
-  await new Promise((resolve) => setImmediate(resolve));
+  await jest.advanceTimersByTimeAsync(0);
 }
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.useFakeTimers();
   jest.replaceProperty(Platform, 'OS', 'ios');
   setIsAudioActiveAsync.mockResolvedValue(undefined);
 });
@@ -43,7 +44,7 @@ it.each(['onDone', 'onStopped', 'onError'])(
   'deactivates the session after %s',
   async (callbackName) => {
     await createSpeaker().speak('Take 1 gel');
-    await endUtterance(0, callbackName);
+    await emitSpeechEvent(0, callbackName);
     expect(isSessionActive()).toBe(false);
   },
 );
@@ -51,9 +52,15 @@ it.each(['onDone', 'onStopped', 'onError'])(
 it('keeps the session active until the last queued utterance ends', async () => {
   const speaker = createSpeaker();
   await Promise.all([speaker.speak('First'), speaker.speak('Second')]);
-  await endUtterance(0);
+  await emitSpeechEvent(0, 'onDone');
   expect(isSessionActive()).toBe(true);
-  await endUtterance(1);
+  await emitSpeechEvent(1, 'onDone');
+  expect(isSessionActive()).toBe(false);
+});
+
+it('deactivates the session when the engine never reports an end', async () => {
+  await createSpeaker().speak('Take 1 gel');
+  await jest.advanceTimersByTimeAsync(90_000);
   expect(isSessionActive()).toBe(false);
 });
 
@@ -64,13 +71,17 @@ it('still speaks when the session cannot be activated', async () => {
   expect(Speech.speak).toHaveBeenCalledTimes(1);
 });
 
-it('holds audio focus with one looping player on Android', async () => {
+it('holds audio focus with one looping player once Android starts to speak', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const player = { play: jest.fn() };
   createAudioPlayer.mockReturnValueOnce(player);
   const speaker = createSpeaker();
   await speaker.speak('First');
   await speaker.speak('Second');
+  expect(player.play).not.toHaveBeenCalled();
+
+  await emitSpeechEvent(0, 'onStart');
+  await emitSpeechEvent(1, 'onStart');
   expect(player.loop).toBe(true);
   expect(player.play).toHaveBeenCalledTimes(2);
 });
