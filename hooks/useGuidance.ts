@@ -12,6 +12,7 @@ import type { GuidanceState } from '@/src/store/guidanceStore';
 import { useForegroundStore } from './useForegroundStore';
 import { useNowMs } from './useNowMs';
 import { useRuntime } from './useRuntime';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 export function useGuidanceState<Slice>(select: (state: GuidanceState) => Slice): Slice {
   return useForegroundStore(useRuntime().guidance.state, select);
@@ -58,7 +59,7 @@ export function useRequestPermission() {
 
 export function useStartSession(plan: Plan, route: Route) {
   const { guidance } = useRuntime();
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn(options: StartOptions) {
       // Requested last, once its explanation is on screen: Android answers it in the Settings app.
       await guidance.locationManager.requestUndeterminedPermissions(['backgroundLocation']);

@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { i18n } from '@/src/i18n';
 
 import { useRuntime } from './useRuntime';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 const HISTORY_KEY = ['history'];
 
@@ -22,7 +23,7 @@ export function useHistory() {
 
 export function useDeleteHistoryEntries() {
   const { historyStore } = useRuntime().guidance;
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (entryIds: readonly string[]) => Promise.all(entryIds.map(historyStore.delete)),
     meta: { errorMessage: i18n.t('history.deleteFailed') },
   });

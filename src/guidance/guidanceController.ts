@@ -170,8 +170,6 @@ export function createGuidanceController({
     startSession: (plan: Plan, route: Route, options: StartOptions) =>
       runExclusive(async () => {
         const active = await loadActiveSession();
-        // A double tap on Start requests the same plan twice.
-        if (active?.plan.id === plan.id) return;
         if (active) throw new Error(`Session ${active.session.id} is already running`);
         const session = createSession(services.createId(), plan, clock.getNowMs(), options);
         state.setState(state.getInitialState());

@@ -9,7 +9,7 @@ import type { Services } from '@/src/services';
 import type { HistoryStore } from './historyStore';
 import { openRecord } from './record';
 
-export interface SessionStore {
+interface SessionStore {
   /** Resolves to null if no session is running. Rejects if one is, and it cannot be read. */
   load(): Promise<ActiveSession | null>;
   save(session: Session): Promise<void>;

@@ -20,11 +20,28 @@ async function runToCues(page, cues) {
   await expect(getCueCard(page)).toContainText(cues[0].title);
 }
 
+async function setVisibilityState(page, visibilityState) {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
 test('a card clears by itself', async ({ page }) => {
   await page.clock.install();
   await runToCues(page, [bottle]);
   await page.clock.fastForward(21_000);
   await expect(getCueCard(page)).toBeHidden();
+});
+
+test('a card that fires while the phone is locked is there on unlocking', async ({ page }) => {
+  await page.clock.install();
+  await startGuidance(page, await seedPlan(page, route, { cues: [bottle] }));
+  await setVisibilityState(page, 'hidden');
+  await moveAlongRoute(page, route, 0, 300);
+  await page.clock.fastForward(60_000);
+  await setVisibilityState(page, 'visible');
+  await expect(getCueCard(page)).toContainText('Bottle');
 });
 
 test('an unfinished checklist stays until the athlete has left', async ({ page }) => {

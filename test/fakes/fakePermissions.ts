@@ -1,4 +1,4 @@
-export const GRANTED_PERMISSIONS = {
+const GRANTED_PERMISSIONS = {
   foregroundLocation: 'granted',
   backgroundLocation: 'granted',
   notifications: 'granted',

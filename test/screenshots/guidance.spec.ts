@@ -40,6 +40,9 @@ test('a race from the start to the history', async ({ page }) => {
   await startGuidance(page, plan);
   await captureScreen(page, 'guidance-waiting');
 
+  await emitFixAt(page, route, 0, { accuracyM: 90 });
+  await captureScreen(page, 'guidance-weak-gps');
+
   await emitBatches(page, [buildScriptedFixes(route, 0, 5000, TRAIL_PACE)]);
   await moveAlongRoute(page, route, 5000, 10_900, TRAIL_PACE);
   await captureScreen(page, 'guidance-on-course');
@@ -86,6 +89,7 @@ test('the longest names', async ({ page }) => {
   for (const eastM of [-100, -300, -600, ...Array(5).fill(-3000)]) {
     await emitFixAt(page, route, 700, { eastM, delayMs: 600_000 });
   }
+  await getButton(page, 'Map').tap();
   await captureScreen(page, 'guidance-off-course');
 
   await getButton(page, 'Pause').tap();

@@ -12,9 +12,7 @@ import { buildPlan } from './builders';
 import { buildScriptedFixes } from './fixes';
 import { buildRouteSource } from './gpx';
 
-export const DEFAULT_START_OPTIONS = { startM: 0, isSilent: false, keepsScreenOn: false };
-
-export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+const DEFAULT_START_OPTIONS = { startM: 0, isSilent: false, keepsScreenOn: false };
 
 /** The services that outlive the app's process, with one stored plan and a log of all alerts. */
 export async function createPhone(route, planOverrides = {}) {

@@ -1,23 +1,20 @@
+import { type CompassPoint, getCompassPoint } from '@/src/route/compass';
 import { type Coordinate, getBearingDegrees, getDistanceM } from '@/src/route/geo';
 import { findNearestPosition } from '@/src/route/passes';
 import { getPoint } from '@/src/route/route';
 
 import type { ActiveSession } from '../session/session';
 
-const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
-const SECTOR_DEGREES = 360 / COMPASS_POINTS.length;
-
 /** A straight line from the athlete to a target. */
-export interface Direction {
+interface Direction {
   readonly distanceM: number;
-  readonly compassPoint: (typeof COMPASS_POINTS)[number];
+  readonly compassPoint: CompassPoint;
 }
 
 function getDirection(from: Coordinate, to: Coordinate): Direction {
-  const sectorIndex = Math.round(getBearingDegrees(from, to) / SECTOR_DEGREES);
   return {
     distanceM: getDistanceM(from, to),
-    compassPoint: COMPASS_POINTS[sectorIndex % COMPASS_POINTS.length],
+    compassPoint: getCompassPoint(getBearingDegrees(from, to)),
   };
 }
 
@@ -31,4 +28,11 @@ export function getDirectionToRoute({ session, route }: ActiveSession): Directio
 export function getDirectionToStart({ session, route }: ActiveSession): Direction | null {
   const { lastFix } = session.engine;
   return lastFix && getDirection(lastFix, getPoint(route, 0));
+}
+
+/** The athlete's coordinate while off the route, and null otherwise. */
+export function getOffRouteCoordinate({ session }: ActiveSession): Coordinate | null {
+  const { status, lastFix } = session.engine;
+  const isOffRoute = status.type === 'off_course' || status.type === 'off_route_before_joining';
+  return isOffRoute ? lastFix : null;
 }

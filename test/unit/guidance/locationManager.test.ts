@@ -1,5 +1,6 @@
 import { buildStraightRoute } from '@/test/support/builders';
-import { createPhone, flushPromises, launchApp } from '@/test/support/guidanceApp';
+import { flushPromises } from '@/test/support/flushPromises';
+import { createPhone, launchApp } from '@/test/support/guidanceApp';
 
 const route = buildStraightRoute(1000);
 const ALL_KINDS = ['foregroundLocation', 'backgroundLocation', 'notifications'];
