@@ -12,7 +12,7 @@ import { Header } from '@/components/ui/Header';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { useSettings } from '@/hooks/useSettings';
-import { suggestClimbCues } from '@/src/plan/climbCues';
+import { listClimbCues, suggestClimbCues } from '@/src/plan/climbCues';
 import { createSchedule } from '@/src/plan/pacing/schedule';
 import { findClimbs } from '@/src/route/climbs';
 
@@ -40,13 +40,15 @@ function ClimbList({ plan, route }: Pick<LoadedPlan, 'plan' | 'route'>) {
   const { defaultRadiusM } = useSettings();
   const climbs = findClimbs(route);
   const schedule = createSchedule(plan, route);
+  const suggestions = climbs.map((_, index) => suggestClimbCues(climbs, index, defaultRadiusM));
+  const climbCues = listClimbCues(plan.cues, suggestions.flat());
 
   return (
     <FlashList
       data={climbs}
       keyExtractor={({ fromM }) => String(fromM)}
       contentContainerStyle={layout.listContent}
-      ListHeaderComponent={<ClimbsOverview route={route} cues={plan.cues} climbs={climbs} />}
+      ListHeaderComponent={<ClimbsOverview route={route} cues={climbCues} climbs={climbs} />}
       renderItem={({ item, index }) => (
         <ClimbCard
           name={t('climbs.name', { number: index + 1 })}
@@ -54,7 +56,7 @@ function ClimbList({ plan, route }: Pick<LoadedPlan, 'plan' | 'route'>) {
           route={route}
           schedule={schedule}
         >
-          {suggestClimbCues(climbs, index, defaultRadiusM).map((suggestion) => (
+          {suggestions[index].map((suggestion) => (
             <ClimbCueChip
               key={suggestion.placement}
               suggestion={suggestion}

@@ -38,12 +38,14 @@ export function TimelineScreen(loadedPlan: LoadedPlan) {
     return (
       <View style={[layout.fill, layout.column]}>
         <ScrollContent>
-          <EmptyState
-            icon="list"
-            title={t('timeline.empty.title')}
-            message={t('timeline.empty.message')}
-          />
-          {tools}
+          <View style={styles.emptyContent}>
+            <EmptyState
+              icon="list"
+              title={t('timeline.empty.title')}
+              message={t('timeline.empty.message')}
+            />
+            {tools}
+          </View>
         </ScrollContent>
       </View>
     );
@@ -110,4 +112,5 @@ export function TimelineScreen(loadedPlan: LoadedPlan) {
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.sm },
   footer: { gap: spacing.lg },
+  emptyContent: { marginVertical: 'auto' },
 });

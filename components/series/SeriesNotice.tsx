@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { MAX_CUE_COUNT } from '@/src/plan/plan';
 import type { SeriesLayout } from '@/src/plan/series/seriesLayout';
@@ -8,22 +7,15 @@ import type { SeriesLayout } from '@/src/plan/series/seriesLayout';
 interface SeriesNoticeProps {
   seriesLayout: SeriesLayout;
   needsGoal: boolean;
-  onSetGoal: () => void;
 }
 
 /** Explains a layout that is empty or truncated. */
-export function SeriesNotice({ seriesLayout, needsGoal, onSetGoal }: SeriesNoticeProps) {
+export function SeriesNotice({ seriesLayout, needsGoal }: SeriesNoticeProps) {
   const { t } = useTranslation();
   const { distancesM, requestedCount } = seriesLayout;
   const count = distancesM.length;
 
-  if (needsGoal) {
-    return (
-      <Notice message={t('series.needsGoal')}>
-        <Button icon="stopwatch" label={t('series.setGoal')} onPress={onSetGoal} />
-      </Notice>
-    );
-  }
+  if (needsGoal) return <Notice message={t('series.needsGoal')} />;
   if (requestedCount === 0) return <Notice tone="warning" message={t('series.noCues')} />;
   if (requestedCount === count) return null;
   return (

@@ -15,9 +15,11 @@ import {
   removeSeries,
   saveSeries,
 } from '@/src/plan/series/seriesEdits';
-import { suggestSeriesTemplate } from '@/src/plan/series/seriesForm';
+import { suggestSeriesTemplate } from '@/src/plan/series/seriesTemplate';
 import type { Route } from '@/src/route/route';
 import { showToast } from '@/src/store/toastStore';
+
+import { useKindTitle } from './useKindTitle';
 
 /** Edits the series with `seriesId`, or a new one. Its id is fixed, so saving twice adds it once. */
 export function useSeriesEditor(plan: Plan, route: Route, seriesId: string | undefined) {
@@ -32,6 +34,8 @@ export function useSeriesEditor(plan: Plan, route: Route, seriesId: string | und
     storedSeries,
     route.distanceM,
   );
+
+  useKindTitle(cueForm);
 
   const seriesLayout = draftRule && getSeriesLayout(plan, route, { ...draftRule, id });
   const distancesM = seriesLayout?.distancesM ?? [];
@@ -50,6 +54,7 @@ export function useSeriesEditor(plan: Plan, route: Route, seriesId: string | und
     previewCues: createNumberedCues(cueForm.content, route, distancesM, String),
     otherCues: listOtherCues(plan, id),
     isNew: seriesId === undefined,
+    needsGoal: draftRule?.interval.type === 'time' && plan.goalTimeS === null,
     hasDiverged: storedSeries !== undefined && !matchesSeriesRule(plan, route, storedSeries),
     isDirty: isDirty || cueForm.isDirty,
     isSaving: isPending || isSuccess,

@@ -25,7 +25,7 @@ export function CueRow({ entry, onPress, onDelete, onOpenActions }: CueRowProps)
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { id, kind, title } = entry.cue;
-  const { summary, cutoff, spokenDescription } = describeEntry(entry, formatter);
+  const { summary, stop, cutoff, spokenDescription } = describeEntry(entry, formatter);
 
   return (
     <View style={styles.row}>
@@ -47,6 +47,7 @@ export function CueRow({ entry, onPress, onDelete, onOpenActions }: CueRowProps)
             <Text variant="caption" color={colors.muted} numberOfLines={2}>
               {summary}
             </Text>
+            {stop !== null && <Text variant="caption">{stop}</Text>}
             {cutoff && (
               <Text variant="caption" color={cutoff.isMissed ? colors.danger : colors.success}>
                 {cutoff.text}

@@ -46,3 +46,12 @@ export function suggestClimbCues(
 export function findCueAt(cues: readonly Cue[], distanceM: number): Cue | undefined {
   return cues.find((cue) => Math.abs(cue.distanceFromStartM - distanceM) <= MATCH_RANGE_M);
 }
+
+/** Those of `cues` that stand at one of the suggested positions. */
+export function listClimbCues(
+  cues: readonly Cue[],
+  suggestions: readonly ClimbCueSuggestion[],
+): Cue[] {
+  const matchedCues = new Set(suggestions.map(({ distanceM }) => findCueAt(cues, distanceM)));
+  return cues.filter((cue) => matchedCues.has(cue));
+}

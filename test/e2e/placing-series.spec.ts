@@ -42,6 +42,22 @@ test('the preview lists the numbered cues between From and To', async ({ page })
   await expectStoredCues(page, ['Gel 1 at 4000 m', 'Gel 2 at 6500 m', 'Gel 3 at 9000 m']);
 });
 
+test('the default title follows a change of kind', async ({ page }) => {
+  await openPlanTool(page, 'Add a series', ROUTE);
+  await page.getByRole('radio', { name: 'Drink' }).tap();
+
+  await expect(getText(page, 'Water every 5 km')).toBeVisible();
+});
+
+test('a typed title survives a change of kind', async ({ page }) => {
+  await openPlanTool(page, 'Add a series', ROUTE);
+  await getTextbox(page, 'Title').fill('Cola');
+  await page.getByRole('radio', { name: 'Drink' }).tap();
+  await getButton(page, 'Add 3 cues').tap();
+
+  await expectStoredCues(page, ['Cola 1 at 5000 m', 'Cola 2 at 10000 m', 'Cola 3 at 15000 m']);
+});
+
 test('a gel moves off a steep climb', async ({ page }) => {
   await openPlanTool(page, 'Add a series', HILLY_ROUTE);
   await getTextbox(page, 'Every').fill('12.5');
@@ -56,7 +72,7 @@ test('a series says beforehand how many of its cues fit', async ({ page }) => {
   await openPlanTool(page, 'Add a series', ROUTE, { cues: buildFillerCues(ROUTE, 98) });
 
   await expect(getText(page, 'Only 2 of 3 cues fit')).toBeVisible();
-  await getButton(page, 'Add 2 cues').tap();
+  await getButton(page, 'Add 2 of 3 cues').tap();
   await expect.poll(() => readCueDistancesM(page)).toHaveLength(100);
 });
 

@@ -78,6 +78,21 @@ test('Duplicate is refused with the reason in a full plan', async ({ page }) => 
   await expect(getText(page, 'A plan holds 100 cues, and this one is full.')).toBeVisible();
 });
 
+test('cues under 10 m apart are flagged', async ({ page }) => {
+  await openTimeline(page, HILLY_ROUTE, { cues: [BOTTLE, buildCue(HILLY_ROUTE, 1005)] });
+
+  await expect(getText(page, 'Under 10 m apart: these fire together')).toBeVisible();
+});
+
+test('stops that exceed the goal time are flagged', async ({ page }) => {
+  const cues = [
+    buildCue(HILLY_ROUTE, 6000, { kind: 'aid_station', action: { plannedStopS: 9000 } }),
+  ];
+  await openTimeline(page, HILLY_ROUTE, { cues, goalTimeS: 7200 });
+
+  await expect(page.getByText('no longer fit into your goal of 2 h')).toBeVisible();
+});
+
 test('the empty timeline adds a first cue', async ({ page }) => {
   await openTimeline(page, HILLY_ROUTE);
   await getButton(page, 'Add a cue').tap();

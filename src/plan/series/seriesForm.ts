@@ -2,9 +2,6 @@ import { z } from 'zod';
 
 import { i18n } from '@/src/i18n';
 
-import type { CueContent } from '../cue';
-import type { Plan } from '../plan';
-import { listBuiltInPresets } from '../presets/presets';
 import type { UnitSystem } from '../settings';
 import { MIN_SERIES_SPACING_M, type SeriesRule } from './seriesLayout';
 import { METERS_PER_UNIT } from '../units/conversion';
@@ -19,12 +16,6 @@ const DEFAULT_INTERVAL_S = 20 * 60;
 const MIN_INTERVAL_S = 60;
 /** The course length is displayed rounded, and typing it as displayed must be valid. */
 const FINISH_TOLERANCE_M = 100;
-
-/** The first built-in preset, a gel; or the second, water, once the plan has a series of gels. */
-export function suggestSeriesTemplate(plan: Plan, radiusM: number): CueContent {
-  const [gel, water] = listBuiltInPresets(radiusM).map(({ content }) => content);
-  return plan.series.some(({ template }) => template.kind === gel.kind) ? water : gel;
-}
 
 /** Both interval fields are filled, so switching the interval type loses no text. */
 export function getSeriesFormValues(

@@ -6,8 +6,9 @@ import { getPlannedStopS } from '../pacing/schedule';
 import type { Formatter } from '../units/format';
 
 interface EntryText {
-  /** "Aid station · Water, food · 5 min stop". */
+  /** "Aid station · Water, food". */
   readonly summary: string;
+  readonly stop: string | null;
   readonly cutoff: { readonly text: string; readonly isMissed: boolean } | null;
   /** Everything that the row shows besides its title and distance, for a screen reader. */
   readonly spokenDescription: string;
@@ -25,11 +26,12 @@ function describeCutoffMargin(marginS: number, { formatDuration }: Formatter) {
 export function describeEntry(entry: TimelineEntry, formatter: Formatter): EntryText {
   const { cue, elapsedS, timeOfDay, cutoffMarginS } = entry;
   const stopS = getPlannedStopS(cue);
-  const summaryParts = [
-    i18n.t(`common.cueKind.${cue.kind}`),
-    summarizeAction(cue, formatter),
-    stopS > 0 && i18n.t('timeline.stop', { duration: formatter.formatDuration(stopS) }),
-  ];
+  const kind = i18n.t(`common.cueKind.${cue.kind}`);
+  const action = summarizeAction(cue, formatter);
+  // "Drink 250 ml" already names its kind.
+  const summaryParts = action.startsWith(kind) ? [action] : [kind, action];
+  const stop =
+    stopS > 0 ? i18n.t('timeline.stop', { duration: formatter.formatDuration(stopS) }) : null;
   const cutoff = cutoffMarginS === null ? null : describeCutoffMargin(cutoffMarginS, formatter);
   const elapsed =
     elapsedS !== null &&
@@ -37,8 +39,9 @@ export function describeEntry(entry: TimelineEntry, formatter: Formatter): Entry
 
   return {
     summary: summaryParts.filter(Boolean).join(' · '),
+    stop,
     cutoff,
-    spokenDescription: [...summaryParts, elapsed, timeOfDay, cutoff?.text]
+    spokenDescription: [...summaryParts, stop, elapsed, timeOfDay, cutoff?.text]
       .filter(Boolean)
       .join(', '),
   };
