@@ -9,7 +9,7 @@ import { acceptValue, type TextParser } from '../units/parseResult';
 import { parsePace } from '../units/parseTime';
 
 /** How athletes of one activity write a speed. Values are in meters per second. */
-export interface PaceNotation {
+interface PaceNotation {
   readonly type: 'pace' | 'speed';
   readonly unit: string;
   readonly parse: TextParser;

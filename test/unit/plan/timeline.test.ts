@@ -1,6 +1,6 @@
 import { suggestClimbCues } from '@/src/plan/climbCues';
 import { describeEntry } from '@/src/plan/timeline/entryText';
-import { suggestCueDistanceM } from '@/src/plan/timeline/suggestedDistance';
+import { suggestCopyDistanceM, suggestCueDistanceM } from '@/src/plan/timeline/suggestedDistance';
 import { buildTimeline } from '@/src/plan/timeline/timeline';
 import { createFormatter } from '@/src/plan/units/format';
 import { buildCue, buildPlan, buildStraightRoute } from '@/test/support/builders';
@@ -67,7 +67,12 @@ test('describeEntry reports the stop and a missed cutoff', () => {
 
 test('suggestCueDistanceM rounds the middle of the longest gap', () => {
   const cues = [1000, 7400].map((distanceM) => buildCue(ROUTE, distanceM));
-  expect(suggestCueDistanceM({ ...PLAN, cues }, 1000)).toBe(4000);
+  expect(suggestCueDistanceM({ ...PLAN, cues }, 'metric')).toBe(4000);
+});
+
+test('suggestCopyDistanceM stays before a close next cue', () => {
+  const cues = [1000, 1400].map((distanceM) => buildCue(ROUTE, distanceM));
+  expect(suggestCopyDistanceM({ ...PLAN, cues }, cues[0], 'metric')).toBe(1200);
 });
 
 test.each([
