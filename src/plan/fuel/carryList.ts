@@ -7,7 +7,7 @@ import { formatTotalIntake } from './intake';
 import type { Formatter } from '../units/format';
 
 /** What the cues between two resupply points consume. */
-export interface CarryLeg {
+interface CarryLeg {
   /** The name of the resupply point at `fromM`. */
   readonly title: string;
   readonly fromM: number;
