@@ -9,14 +9,13 @@ import { createScriptedWatchLink } from '@/test/fakes/scriptedWatchLink';
 import { createIdSequence } from '@/test/fakes/sequentialIds';
 
 import { buildPlan, buildStraightRoute } from './builders';
+import { flushPromises } from './flushPromises';
 import { buildRouteSource } from './gpx';
 
 const ROUTE = buildStraightRoute(1000);
 
 export const FIRST_REVISION = { planId: 'plan-1', revision: 1 };
 export const INSTALLED_PLAN = { ...FIRST_REVISION, units: 'metric', installedAtMs: 5000 };
-
-export const flushPromises = () => new Promise(setImmediate);
 
 async function launchApp(persistentServices, connection) {
   const { keyValueStore, planStore, nowMs } = persistentServices;

@@ -1,10 +1,6 @@
 import { buildConnection } from '@/test/fakes/scriptedWatchLink';
-import {
-  FIRST_REVISION,
-  flushPromises,
-  INSTALLED_PLAN,
-  launchAppWithPlan,
-} from '@/test/support/watchSync';
+import { flushPromises } from '@/test/support/flushPromises';
+import { FIRST_REVISION, INSTALLED_PLAN, launchAppWithPlan } from '@/test/support/watchSync';
 
 const RECORD_KEY = 'cueline:watchSync';
 

@@ -1,10 +1,6 @@
 import { buildConnection } from '@/test/fakes/scriptedWatchLink';
-import {
-  FIRST_REVISION,
-  flushPromises,
-  INSTALLED_PLAN,
-  launchAppWithPlan,
-} from '@/test/support/watchSync';
+import { flushPromises } from '@/test/support/flushPromises';
+import { FIRST_REVISION, INSTALLED_PLAN, launchAppWithPlan } from '@/test/support/watchSync';
 
 const ON_WATCH = { type: 'on_watch', syncedAtMs: INSTALLED_PLAN.installedAtMs };
 const TIMED_OUT = { type: 'failed', reason: 'timeout' };
