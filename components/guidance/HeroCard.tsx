@@ -34,7 +34,7 @@ export function HeroCard({ color, children }: HeroCardProps) {
 const styles = StyleSheet.create({
   card: {
     // The same height in every status, so that the content below stays in position.
-    minHeight: 212,
+    minHeight: 216,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
