@@ -21,7 +21,7 @@ const MAX_START_ERROR_M = 2000;
 /** A fit within this distance of the expected position rules out the other passes. */
 const CONFIRMATION_RANGE_M = 100;
 /** High enough that one fix can fire a cue, low enough that the direction of travel overrules it. */
-const OTHER_PASS_COST = 4;
+const OTHER_PASS_COST = 5;
 
 /** The passes that explain `fix` about as well as the nearest one does. */
 export function findFits(route: Route, fix: Coordinate): Candidate[] {

@@ -21,8 +21,9 @@ const hypothesisSchema = z.object({
   distanceM: z.number(),
   /** Negative log-likelihood of the path, relative to the best hypothesis. */
   cost: z.number(),
-  /** The lowest and the highest `distanceM` on the path. */
+  /** The lowest `distanceM` on the path. */
   minDistanceM: z.number(),
+  /** The highest distance that the path has certainly reached. */
   maxDistanceM: z.number(),
   /** Distance to the fix. Null if the path left the route at `distanceM` and has not returned. */
   offsetM: z.number().nullable(),

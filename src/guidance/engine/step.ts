@@ -19,7 +19,7 @@ export function step(course: Course, state: EngineState, reportedFix: Fix): Step
   if (progress.confirmedM === null) return { state: progress.state, events: offCourse.events };
 
   const triggers = triggerCues(course.cues, progress.state, fix, progress.confirmedM);
-  const finish = updateFinish(course, triggers.state, fix.timeMs, progress.confirmedM);
+  const finish = updateFinish(course, triggers.state, fix, progress.confirmedM);
   const events = [...offCourse.events, ...triggers.events, ...finish.events];
   return { state: finish.state, events };
 }

@@ -4,20 +4,18 @@ import { clamp } from '@/src/route/math';
 import { getPositionAt, type Route } from '@/src/route/route';
 
 import { type Candidate, scanPasses } from './candidates';
-import { getTransitionCost, type Movement } from './costs';
+import { getTransitionCost, MAX_OFFSET_COST, type Movement } from './costs';
 import { getElapsedS } from './fixes';
 import type { Hypothesis, Tracker, UsableFix } from './state';
 
 /** Position error of even the best fix, since the route's own line is inexact too. */
-const MIN_NOISE_M = 15;
+const MIN_NOISE_M = 12;
 /** Around a turn, the path between two updates is up to this many times their straight distance. */
 const MAX_DETOUR_RATIO = 3;
-/** Exceeds the offset cost at 150 m, so that progress follows an athlete on a parallel path. */
+/** Well above `MAX_OFFSET_COST`, so that progress follows an athlete on a parallel path. */
 const DEPARTURE_COST = 8;
-/** Paid for each update off the route. Lower than crossing a pass, higher than following one. */
-const UNMATCHED_COST = 3;
 /** Off the route, time alone causes an update, so that a stationary athlete is found again. */
-const UNMATCHED_UPDATE_INTERVAL_S = 10;
+const UNMATCHED_UPDATE_INTERVAL_S = 15;
 /** Hysteresis, paid for each update: a lap that is drawn slightly closer must never take over. */
 const RIVAL_COST = 0.3;
 /** A rival that costs less than this, about one seventh as likely as the best, is plausible. */
@@ -58,7 +56,8 @@ function measureMovement(tracker: Tracker, fix: UsableFix, gapS: number): Moveme
     MAX_DETOUR_RATIO * noiseM,
   );
   const directM = getDistanceM(tracker.anchorFix, fix);
-  return { directM, unobservedM: Math.max(predictedM, detourM), predictedM, noiseM };
+  const strideM = Math.max(directM, predictedM, noiseM);
+  return { directM, unobservedM: Math.max(predictedM, detourM), predictedM, noiseM, strideM };
 }
 
 /** Evidence counts by distance moved, so that neither a long stop nor the fix rate inflates it. */
@@ -91,7 +90,8 @@ function extendToPass(
     offsetM: pass.offsetM,
     cost,
     minDistanceM: Math.min(parent.minDistanceM, pass.distanceM),
-    maxDistanceM: Math.max(parent.maxDistanceM, pass.distanceM),
+    // A projection from afar is uncertain, and coming back from it is no reversal.
+    maxDistanceM: Math.max(parent.maxDistanceM, pass.distanceM - pass.offsetM),
   };
 }
 
@@ -130,7 +130,7 @@ export function updateTracker(
   if (!isUpdateDue(tracker, fix, movement)) return tracker;
 
   const [best] = tracker.hypotheses;
-  const unmatchedCost = best.offsetM === null ? UNMATCHED_COST : DEPARTURE_COST;
+  const unmatchedCost = best.offsetM === null ? MAX_OFFSET_COST : DEPARTURE_COST;
   const hypotheses = rankHypotheses([
     ...scanPasses(route, fix).map((pass) =>
       extendToPass(route, tracker.hypotheses, pass, movement),

@@ -1,6 +1,6 @@
 import { buildStraightRoute } from '@/test/support/builders';
 import { buildCues, Outing } from '@/test/support/outing';
-import { buildLaps } from '@/test/support/routeShapes';
+import { buildLaps, buildOutAndBack } from '@/test/support/routeShapes';
 
 const route = buildStraightRoute(1000);
 
@@ -45,8 +45,19 @@ describe('the finish', () => {
   });
 
   it('passes the cues that did not fire', () => {
-    const outing = new Outing(route, buildCues(route, [990])).travel(0, 1000, { eastM: 60 });
+    const outing = new Outing(route, buildCues(route, [990], { radiusM: 20 })).travel(0, 1000, {
+      eastM: 30,
+    });
     expect(outing.eventLabels).toEqual(['passed 990', 'finished']);
+  });
+
+  it('is not reached by passing it 100 m away', () => {
+    expect(new Outing(route, []).travel(0, 1000, { eastM: 100 }).eventLabels).toEqual([]);
+  });
+
+  it('is not reached by a warm-up along the opening of an out-and-back', () => {
+    const outing = new Outing(buildOutAndBack(10_000), []).travel(0, 700).travel(700, 0);
+    expect(outing.state).toMatchObject({ status: { type: 'on_course' }, progressM: 0 });
   });
 
   it('is not reached by waiting on the line of a loop', () => {
