@@ -119,6 +119,15 @@ test('saving an unchanged cue leaves the plan’s revision alone', async ({ page
   expect(await readStoredPlans(page)).toMatchObject([{ revision: 1 }]);
 });
 
+test('a preset alone counts as a change to save', async ({ page }) => {
+  await openStoredCue(page);
+  await getButton(page, 'Use preset Gel').tap();
+  await saveCue(page);
+  expect(await readStoredPlans(page)).toMatchObject([
+    { cues: [{ id: bottle.id, kind: 'nutrition' }] },
+  ]);
+});
+
 test('each cue of an every-pass draft moves by itself', async ({ page }) => {
   const plan = await openSeededPlan(page, route);
   await navigateTo(page, 'CueEditor', { planId: plan.id, distancesM: [3000, 18_000] });

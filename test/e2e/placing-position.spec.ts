@@ -92,6 +92,14 @@ test('nudging moves the cue in steps of 50 m', async ({ page }) => {
   expect(await readCueDistancesM(page)).toEqual([3050]);
 });
 
+test('pulling the sheet down after a move asks first', async ({ page }) => {
+  await getButton(page, 'Move later').tap();
+  const field = await getDistanceField(page).boundingBox();
+  const handle = { x: field.x + field.width / 2, y: field.y - 12 };
+  await performTouch(page, [{ from: handle, to: { ...handle, y: handle.y + 200 } }]);
+  await expect(getText(page, 'Discard changes?')).toBeVisible();
+});
+
 test('closing after a move asks first', async ({ page }) => {
   await getButton(page, 'Move later').tap();
   await getButton(page, 'Close').tap();

@@ -1,7 +1,7 @@
 import type { Point } from '../plane';
 import { getSeparation } from './path';
 
-export interface PinGroup<Item> {
+interface PinGroup<Item> {
   /** The position of the first item, so that a group stands on the line. */
   readonly point: Point;
   readonly items: Item[];
