@@ -5,7 +5,6 @@ import type { Coordinate } from '@/src/route/geo';
 import { getPositionAt, type Route } from '@/src/route/route';
 
 import { RouteMarker, Z_INDEX } from './RouteMarker';
-import { CURSOR_HALO_SIZE } from '../map/mapLayout';
 import { PositionDot } from '../pins/PositionDot';
 
 interface GoogleCursorProps {
@@ -19,7 +18,7 @@ export function GoogleCursor({ route, cursor, onTap }: GoogleCursorProps) {
   const position = getPositionAt(route, distanceM);
   return (
     <RouteMarker position={position} zIndex={Z_INDEX.cursor} onPress={() => onTap(position)}>
-      <PositionDot haloSize={CURSOR_HALO_SIZE} />
+      <PositionDot isLarge />
     </RouteMarker>
   );
 }

@@ -13,7 +13,6 @@ import { DraggableMapPin } from './DraggableMapPin';
 import { MAP_CONTROLS_INSET, MapControls } from './MapControls';
 import { MapCursor } from './MapCursor';
 import { MapLayers } from './MapLayers';
-import { CURSOR_HALO_SIZE } from './mapLayout';
 import { MapScale } from './MapScale';
 import { useMapCamera } from './useMapCamera';
 import { PositionDot } from '../pins/PositionDot';
@@ -66,7 +65,7 @@ export function InteractiveMap({
           >
             {cursor && !draggablePin && (
               <MapCursor scene={scene} cursor={cursor}>
-                <PositionDot haloSize={CURSOR_HALO_SIZE} />
+                <PositionDot isLarge />
               </MapCursor>
             )}
           </MapLayers>

@@ -14,8 +14,6 @@ import type { PinnedCue } from '@/src/services/routeMap';
 
 export const MAP_PIN_SIZE = 28;
 export const DRAGGABLE_PIN_SIZE = 32;
-/** Wider than a pin, so that the cursor still shows when it is under one. */
-export const CURSOR_HALO_SIZE = 42;
 export const ROUTE_LINE_WIDTH = 4;
 /** Points north from the origin. */
 export const ARROW_PATH = 'M0 -5L4.5 4L0 2L-4.5 4Z';

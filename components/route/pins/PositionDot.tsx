@@ -4,24 +4,27 @@ import { applyOpacity, colors, radii } from '@/src/theme';
 
 interface PositionDotProps {
   color?: string;
-  haloSize?: number;
+  /** A large dot covers a distance label, and its halo shows around a pin that covers the dot. */
+  isLarge?: boolean;
 }
 
-export function PositionDot({ color = colors.accent, haloSize = 24 }: PositionDotProps) {
+export function PositionDot({ color = colors.accent, isLarge = false }: PositionDotProps) {
   return (
     <View
       style={[
         styles.halo,
-        { width: haloSize, height: haloSize, backgroundColor: applyOpacity(color, 0.3) },
+        isLarge && styles.largeHalo,
+        { backgroundColor: applyOpacity(color, 0.3) },
       ]}
     >
-      <View style={[styles.dot, { borderColor: color }]} />
+      <View style={[styles.dot, isLarge && styles.largeDot, { borderColor: color }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  halo: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  halo: { padding: 4, borderRadius: radii.pill },
+  largeHalo: { padding: 9 },
   dot: {
     width: 16,
     height: 16,
@@ -29,4 +32,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 3,
   },
+  largeDot: { width: 24, height: 24, borderWidth: 5 },
 });

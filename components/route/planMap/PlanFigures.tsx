@@ -5,16 +5,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useRouteStats } from '@/hooks/useRouteStats';
 import { useFormatter } from '@/hooks/useSettings';
 import { summarizeFuel } from '@/src/plan/fuel/fuelSummary';
 import type { Plan } from '@/src/plan/plan';
-import { hasElevation } from '@/src/route/elevation';
 import type { Route } from '@/src/route/route';
 import { colors, sizes } from '@/src/theme';
 
 import type { SizeClass } from '../sizeClass';
-
-const NO_VALUE = '–';
 
 interface PlanFiguresProps {
   plan: Plan;
@@ -25,14 +23,8 @@ interface PlanFiguresProps {
 
 export function PlanFigures({ plan, route, sizeClass, onFuelPress }: PlanFiguresProps) {
   const { t } = useTranslation();
-  const { formatDistance, formatLength, formatQuantity } = useFormatter();
-  const formatChange = (changeM: number) =>
-    hasElevation(route) ? formatLength(changeM) : NO_VALUE;
-  const figures = [
-    { label: t('common.distance'), value: formatDistance(plan.distanceM) },
-    { label: t('common.ascent'), value: formatChange(plan.ascentM) },
-    { label: t('common.descent'), value: formatChange(plan.descentM) },
-  ];
+  const { formatQuantity } = useFormatter();
+  const figures = useRouteStats(route);
 
   const { total, hourlyAverage } = summarizeFuel(plan, route);
   const amount = formatQuantity((hourlyAverage ?? total).carbohydrateG, 'g');

@@ -7,7 +7,7 @@ import { type Camera, getPlanePoint, getVisibleBounds } from './camera';
 import { getSeparation, type Size } from './path';
 import { getRoundStep } from './ticks';
 
-const MIN_LABEL_INTERVAL_PX = 70;
+const MIN_LABEL_INTERVAL_PX = 90;
 const ARROW_SLOTS_PER_LABEL = 4;
 const MIN_SPACING_PX = 44;
 const OBSTACLE_CLEARANCE_PX = 26;
