@@ -25,6 +25,7 @@ const config: ExpoConfig = {
   primaryColor: colors.accent,
   icon: './assets/icon.png',
   experiments: { reactCompiler: true },
+  updates: { enabled: false },
   extra: { googleMapsApiKey },
   ios: {
     bundleIdentifier: APPLICATION_ID,
