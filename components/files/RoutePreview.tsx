@@ -35,7 +35,7 @@ export function RoutePreview({ document, cues }: RoutePreviewProps) {
         </View>
         <View style={styles.details}>
           <StatRow stats={stats} />
-          <ElevationProfile route={route} cues={cues} height={hasElevation(route) ? 128 : 96} />
+          <ElevationProfile route={route} cues={cues} height={hasElevation(route) ? 120 : 96} />
         </View>
       </Card>
       {listImportWarnings(document, formatter).map((warning) => (
@@ -48,5 +48,10 @@ export function RoutePreview({ document, cues }: RoutePreviewProps) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   map: { aspectRatio: 16 / 9 },
-  details: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 12 },
+  details: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: 12,
+    paddingBottom: spacing.sm,
+  },
 });

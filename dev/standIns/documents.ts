@@ -7,7 +7,7 @@ import {
 } from '@/src/services/documents';
 import { createStore } from 'zustand/vanilla';
 
-export interface SharedDocument {
+interface SharedDocument {
   readonly type: 'gpx' | 'pdf';
   readonly fileName: string;
   /** GPX, or the HTML that a phone renders as the PDF. */

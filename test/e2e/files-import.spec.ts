@@ -174,3 +174,11 @@ test('a second opened file replaces the preview of the first', async ({ page }) 
 
   await expect(getTextbox(page, 'Name')).toHaveValue('Valley Race');
 });
+
+test('the bench opens a file with the app', async ({ page }) => {
+  await getButton(page, 'Bench').tap();
+  await chooseFile(page, 'Open with Cueline', GPX);
+  await getButton(page, 'Back to the app').tap();
+
+  await expect(getTextbox(page, 'Name')).toHaveValue('Ridge Race');
+});
