@@ -1,15 +1,15 @@
 // Finds the athlete from one fix: on joining the route, after a leap and after a relocation.
-import { type Coordinate, getDistanceM } from '@/src/route/geo';
+import { getDistanceM } from '@/src/route/geo';
 import { getPoint, type Route } from '@/src/route/route';
 
 import { type Candidate, getMinOffsetM, MAX_OFFSET_M, scanPasses } from './candidates';
 import { getJumpLengthM } from './costs';
-import type { Hypothesis } from './state';
+import type { Hypothesis, UsableFix } from './state';
 
 /** An athlete who joins the route within this distance has begun at the start. */
 export const START_ZONE_M = 100;
-/** One fix cannot tell passes apart whose offsets differ by less: a road's width plus noise. */
-const FIT_TOLERANCE_M = 25;
+/** Even an exact fix cannot tell passes apart whose offsets differ by less than this. */
+const ROAD_WIDTH_M = 20;
 /** Start pens lie within this radius of the start. */
 const START_AREA_RADIUS_M = 500;
 /** The start area's radius measured along a winding route. */
@@ -23,15 +23,19 @@ const CONFIRMATION_RANGE_M = 100;
 /** High enough that one fix can fire a cue, low enough that the direction of travel overrules it. */
 const OTHER_PASS_COST = 5;
 
-/** The passes that explain `fix` about as well as the nearest one does. */
-export function findFits(route: Route, fix: Coordinate): Candidate[] {
+function findNearestPasses(route: Route, fix: UsableFix, toleranceM: number): Candidate[] {
   const passes = scanPasses(route, fix);
-  const maxOffsetM = getMinOffsetM(passes) + FIT_TOLERANCE_M;
+  const maxOffsetM = getMinOffsetM(passes) + toleranceM;
   return passes.filter(({ offsetM }) => offsetM <= maxOffsetM);
 }
 
+/** The passes that explain `fix` about as well as the nearest one does. */
+export function findFits(route: Route, fix: UsableFix): Candidate[] {
+  return findNearestPasses(route, fix, ROAD_WIDTH_M + fix.accuracyM);
+}
+
 /** True if `fix` is near the start and fits only later parts of the route that lead past it. */
-export function isBeforeStart(route: Route, fix: Coordinate): boolean {
+export function isBeforeStart(route: Route, fix: UsableFix): boolean {
   const start = getPoint(route, 0);
   const startOffsetM = getDistanceM(start, fix);
   if (startOffsetM > START_AREA_RADIUS_M) return false;
@@ -45,7 +49,8 @@ export function isBeforeStart(route: Route, fix: Coordinate): boolean {
   };
   const isBesideStartLine = ({ distanceM }: Candidate) =>
     startOffsetM <= MAX_OFFSET_M && distanceM > MAX_CLOSING_STRETCH_M;
-  const fits = findFits(route, fix);
+  // No allowance for accuracy: a poor fix is no evidence that the athlete has left the pen.
+  const fits = findNearestPasses(route, fix, ROAD_WIDTH_M);
   return fits.length > 0 && fits.every((fit) => isClosingStretch(fit) || isBesideStartLine(fit));
 }
 

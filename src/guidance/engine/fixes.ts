@@ -7,6 +7,8 @@ const MAX_ACCURACY_M = 50;
 const MAX_SPEED_MPS = 30;
 /** Displacement between consecutive fixes that noise alone can cause. */
 const MAX_JITTER_M = 30;
+/** A shorter displacement, such as the return from an accepted spike, is left to the tracker. */
+const MIN_LEAP_M = 150;
 
 export interface Fix extends Coordinate {
   readonly timeMs: number;
@@ -43,7 +45,7 @@ export function countOutliers(state: EngineState, fix: UsableFix): number {
   const agreesWithLastOutlier =
     outlierCount > 0 &&
     isReachable(lastFix, fix) &&
-    getDistanceM(lastFix, fix) < getDistanceM(lastAcceptedFix, fix);
+    getDistanceM(lastAcceptedFix, fix) > Math.max(MIN_LEAP_M, getDistanceM(lastFix, fix));
   if (agreesWithLastOutlier) return outlierCount + 1;
   return isReachable(lastAcceptedFix, fix) ? 0 : 1;
 }

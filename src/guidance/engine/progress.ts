@@ -21,6 +21,8 @@ const PROJECTION_RANGE_M = 24;
 const RIVAL_TOLERANCE_M = 40;
 /** Progress up to this distance is noise: the athlete has not yet crossed the start line. */
 const START_LINE_M = 5;
+/** Too short to get from the start zone to a closing stretch, even on a track. */
+const SHORT_GAP_S = 5;
 /** An athlete who resumes within this radius of where they paused has not run a lap meanwhile. */
 const PAUSE_RADIUS_M = 50;
 
@@ -92,7 +94,7 @@ function acquirePosition(route: Route, state: EngineState, fix: UsableFix): Prog
     };
   }
   const expectedM = hasJoined ? state.progressM : resolveStartM(state.progressM, fits);
-  if (expectedM <= START_LINE_M && isBeforeStart(route, fix)) return waitBeforeStart(state);
+  if (expectedM <= START_ZONE_M && isBeforeStart(route, fix)) return waitBeforeStart(state);
   const hypotheses = createHypotheses(fits, expectedM, state.joinedAtM);
   return applyTracker(route, state, fix, createTracker(hypotheses, fix));
 }
@@ -105,8 +107,9 @@ function trackPosition(
 ): ProgressUpdate {
   if (!state.tracker) return acquirePosition(route, state, fix);
   const update = applyTracker(route, state, fix, updateTracker(route, state.tracker, fix, gapS));
-  const hasReturnedToPen = update.state.progressM <= START_LINE_M && isBeforeStart(route, fix);
-  return hasReturnedToPen ? waitBeforeStart(state) : update;
+  const wasJustAtStart = state.progressM <= START_ZONE_M && gapS <= SHORT_GAP_S;
+  const isAtStart = wasJustAtStart || update.state.progressM <= START_ZONE_M;
+  return isAtStart && isBeforeStart(route, fix) ? waitBeforeStart(state) : update;
 }
 
 export function updateProgress(route: Route, state: EngineState, fix: UsableFix): ProgressUpdate {

@@ -12,6 +12,8 @@ import type { Hypothesis, Tracker, UsableFix } from './state';
 const MIN_NOISE_M = 12;
 /** Around a turn, the path between two updates is up to this many times their straight distance. */
 const MAX_DETOUR_RATIO = 3;
+/** Bounds the stride of frequent fixes, so that a spike cannot make a long jump cheap. */
+const MAX_STRIDE_MPS = 15;
 /** Well above `MAX_OFFSET_COST`, so that progress follows an athlete on a parallel path. */
 const DEPARTURE_COST = 8;
 /** Off the route, time alone causes an update, so that a stationary athlete is found again. */
@@ -56,7 +58,7 @@ function measureMovement(tracker: Tracker, fix: UsableFix, gapS: number): Moveme
     MAX_DETOUR_RATIO * noiseM,
   );
   const directM = getDistanceM(tracker.anchorFix, fix);
-  const strideM = Math.max(directM, predictedM, noiseM);
+  const strideM = Math.max(Math.min(directM, MAX_STRIDE_MPS * gapS), predictedM, noiseM);
   return { directM, unobservedM: Math.max(predictedM, detourM), predictedM, noiseM, strideM };
 }
 

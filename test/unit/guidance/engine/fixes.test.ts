@@ -1,6 +1,7 @@
 import { createEngineState, step, stepBatch } from '@/src/guidance/engine';
 import { buildStraightRoute } from '@/test/support/builders';
 import { buildCues, Outing } from '@/test/support/outing';
+import { buildOutAndBack } from '@/test/support/routeShapes';
 
 const route = buildStraightRoute(10_000);
 const cues = buildCues(route, [500, 5000]);
@@ -45,6 +46,12 @@ describe('outliers', () => {
     const outing = new Outing(route, cues, { intervalS }).travel(0, 240);
     expect(outing.reportAt(5000, { fixCount: 4 }).eventLabels).toEqual([]);
     expect(outing.reportAt(5000).eventLabels).toEqual(['passed 500', 'cue 5000']);
+  });
+
+  it('do not include the return from a small spike', () => {
+    const outing = new Outing(buildOutAndBack(2000, { gapM: 40 }), []).travel(0, 1000);
+    outing.reportAt(1000, { eastM: -50 }).reportAt(1000, { eastM: 35, fixCount: 10 });
+    expect(outing.state.progressM).toBeCloseTo(1000, 0);
   });
 
   it('are not believed while they disagree', () => {

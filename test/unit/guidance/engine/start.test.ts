@@ -67,6 +67,11 @@ describe('before the start', () => {
     expect(state).toMatchObject({ status: { type: 'before_start' }, startCrossedAtMs: null });
   });
 
+  it('adds no lap when a fix in the pen drifts onto the opening stretch', () => {
+    const outing = new Outing(buildLaps(400, 5), [], { intervalS: 4 }).reportAt(340).reportAt(60);
+    expect(outing.travel(340, 550).state.progressM).toBeCloseTo(150, 0);
+  });
+
   it('shows a position off the route at once, without an event', () => {
     const outing = new Outing(straight, []).reportAt(0, { eastM: 400, fixCount: 10 });
     expect(outing.steps[0].state.status).toEqual({ type: 'off_route_before_joining' });
