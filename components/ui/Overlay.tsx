@@ -40,5 +40,5 @@ export function Overlay({ alignment, isCovered = false, onDismiss, children }: O
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.backdrop },
+  backdrop: { backgroundColor: colors.backdrop, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/src/theme';
 
@@ -17,14 +17,19 @@ interface ScreenProps {
 /** Keeps its children inside the safe area and above the keyboard. */
 export function Screen({ isFullWidth = false, children }: ScreenProps) {
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const insets = useSafeAreaInsets();
+  const safePadding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+  };
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView
-        edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined}
-        style={layout.fill}
-      >
+      <View style={[layout.fill, safePadding]}>
         <View style={[layout.fill, !isFullWidth && layout.column]}>{children}</View>
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 }

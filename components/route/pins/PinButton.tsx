@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useSettings';
 import type { PinnedCue } from '@/src/services/routeMap';
-import { sizes } from '@/src/theme';
+import { applyOpacity, colors, sizes } from '@/src/theme';
 
 import { describePin } from './describePin';
 import { Pin } from './Pin';
@@ -39,5 +39,7 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    // On Android a view without a background passes touches to the gesture below it.
+    backgroundColor: applyOpacity(colors.background, 0.01),
   },
 });

@@ -38,7 +38,8 @@ export function ProfileSlider({ plot, cursor, onActivate }: ProfileSliderProps) 
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps role="slider" to no trait.
+      accessibilityRole="adjustable"
       aria-label={t('route.profile.label')}
       aria-valuemin={Math.round(range.fromM)}
       aria-valuemax={Math.round(range.toM)}
@@ -46,6 +47,7 @@ export function ProfileSlider({ plot, cursor, onActivate }: ProfileSliderProps) 
       aria-valuetext={formatDistance(distanceM, 2)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={handleAction}
+      onAccessibilityTap={() => onActivate(distanceM)}
       style={layout.fill}
     />
   );

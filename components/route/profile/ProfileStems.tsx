@@ -26,8 +26,10 @@ export function ProfileStems({ plot, range, width, cueGroups }: ProfileStemsProp
       const x = getRangeFraction(range, distanceFromStartM) * width;
       const y = getProfileY(elevationRange, height, getElevationAt(route, distanceFromStartM));
       const stemColor = cues.length === 1 ? cueKindColors[kind] : colors.placeholder;
+      // Not set on the G: on Android each translucent group allocates a bitmap of the whole Svg.
+      const opacity = isDimmed ? DIMMED_OPACITY : 1;
       return (
-        <G key={id} opacity={isDimmed ? DIMMED_OPACITY : 1}>
+        <G key={id}>
           {index === 0 && (
             <Line
               x1={x}
@@ -35,11 +37,19 @@ export function ProfileStems({ plot, range, width, cueGroups }: ProfileStemsProp
               x2={x}
               y2={y}
               stroke={stemColor}
-              strokeOpacity={0.7}
+              strokeOpacity={0.7 * opacity}
               strokeDasharray={[2, 3]}
             />
           )}
-          <Circle cx={x} cy={y} r={3} fill={cueKindColors[kind]} stroke={colors.background} />
+          <Circle
+            cx={x}
+            cy={y}
+            r={3}
+            fill={cueKindColors[kind]}
+            fillOpacity={opacity}
+            stroke={colors.background}
+            strokeOpacity={opacity}
+          />
         </G>
       );
     }),
