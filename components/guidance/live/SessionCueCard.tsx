@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { CueCard } from '@/components/cue/CueCard';
 import { useIsInBackground } from '@/hooks/useIsInBackground';
@@ -31,6 +32,11 @@ export function SessionCueCard({ active, cue, onDismiss }: SessionCueCardProps) 
   // An unfinished checklist stays until the athlete leaves the cue, unless it would hide another.
   const isPinned =
     cardCueIds.at(-1) === cue.id && checkedIndexes.length < delivery.checklist.length;
+
+  const { title, body } = delivery.notification;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+  }, [title, body]);
 
   useEffect(() => {
     if (isPinned || isInBackground) return;
