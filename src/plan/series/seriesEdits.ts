@@ -42,12 +42,29 @@ export function createNumberedCues(
   );
 }
 
+/**
+ * For each distance, the id of a previous cue at that position. A running session records outcomes
+ * by id, so a cue that stays must keep its id, and a cue elsewhere must not inherit one.
+ */
+function findReusableIds(
+  previousCues: readonly Cue[],
+  distancesM: readonly number[],
+): (string | undefined)[] {
+  const unmatchedCues = new Set(previousCues);
+  return distancesM.map((distanceM) => {
+    const cue = [...unmatchedCues].find(
+      ({ distanceFromStartM, radiusM }) => Math.abs(distanceFromStartM - distanceM) <= radiusM,
+    );
+    if (cue) unmatchedCues.delete(cue);
+    return cue?.id;
+  });
+}
+
 /** Adds `series` with its numbered cues, replacing any series that has the same id. */
 export function saveSeries(plan: Plan, route: Route, series: Series, createId: () => string): Plan {
-  // Reused ids keep a running guidance session from firing these cues again.
-  const previousIds = listSeriesCues(plan, series.id).map(({ id }) => id);
-  const getId = (index: number) => previousIds[index] ?? createId();
   const { distancesM } = getSeriesLayout(plan, route, series);
+  const reusedIds = findReusableIds(listSeriesCues(plan, series.id), distancesM);
+  const getId = (index: number) => reusedIds[index] ?? createId();
   const cues = createNumberedCues(series.template, route, distancesM, getId);
   const otherSeries = plan.series.filter(({ id }) => id !== series.id);
   return replaceCues({ ...plan, series: [...otherSeries, series] }, [
@@ -65,17 +82,20 @@ function serializeContent(content: CueContent): string {
   return JSON.stringify(cueContentSchema.parse(content));
 }
 
+function hasTemplateContent(plan: Plan, { id, template }: Series): boolean {
+  return listSeriesCues(plan, id).every(
+    (cue, index) => serializeContent(cue) === serializeContent(numberContent(template, index)),
+  );
+}
+
 /** False once a cue was edited, moved or deleted alone, or the planned times have shifted. */
 export function matchesSeriesRule(plan: Plan, route: Route, series: Series): boolean {
   const cues = listSeriesCues(plan, series.id);
   const { distancesM } = getSeriesLayout(plan, route, series);
   return (
     cues.length === distancesM.length &&
-    cues.every(
-      (cue, index) =>
-        cue.distanceFromStartM === distancesM[index] &&
-        serializeContent(cue) === serializeContent(numberContent(series.template, index)),
-    )
+    cues.every((cue, index) => cue.distanceFromStartM === distancesM[index]) &&
+    hasTemplateContent(plan, series)
   );
 }
 
@@ -87,8 +107,12 @@ export function listRetimableSeries(previousPlan: Plan, plan: Plan, route: Route
   const retimableSeries: Series[] = [];
   let spareCapacity = getRemainingCueCapacity(plan);
   for (const series of plan.series) {
-    const isOutdated =
-      matchesSeriesRule(previousPlan, route, series) && !matchesSeriesRule(plan, route, series);
+    // Without a goal, a timed series has no positions to compare.
+    const wasUntimed = series.interval.type === 'time' && previousPlan.goalTimeS === null;
+    const wasUnedited = wasUntimed
+      ? hasTemplateContent(previousPlan, series)
+      : matchesSeriesRule(previousPlan, route, series);
+    const isOutdated = wasUnedited && !matchesSeriesRule(plan, route, series);
     const { requestedCount } = getSeriesLayout(plan, route, series);
     const addedCount = requestedCount - listSeriesCues(plan, series.id).length;
     if (isOutdated && requestedCount > 0 && addedCount <= spareCapacity) {

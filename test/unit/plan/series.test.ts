@@ -6,6 +6,7 @@ import { saveGoal } from '@/src/plan/pacing/goal';
 import { planSchema } from '@/src/plan/plan';
 import {
   getSeriesLayout,
+  listRetimableSeries,
   matchesSeriesRule,
   removeSeries,
   saveSeries,
@@ -125,6 +126,12 @@ describe('saveSeries', () => {
     expect(cues).toEqual(plan.cues.slice(0, 2));
   });
 
+  test('gives a new id to a cue at a new position', () => {
+    const plan = addSeries({ toM: 5000 });
+    const series = buildSeries({ interval: { type: 'distance', distanceM: 12_000 } });
+    expect(saveSeries(plan, FLAT_ROUTE, series, createId).cues[0].id).not.toBe(plan.cues[0].id);
+  });
+
   test('yields a valid plan with cues numbered in course order, within the range', () => {
     const intervalArbitrary = fc.oneof(
       fc.integer({ min: 100, max: 9000 }).map((distanceM) => ({ type: 'distance', distanceM })),
@@ -196,4 +203,13 @@ describe('saveGoal', () => {
     const plan = addTimedSeries();
     expect(changeGoal(plan, null).cues).toBe(plan.cues);
   });
+});
+
+test('a timed series is retimable after the goal is cleared and set again', () => {
+  const clearedPlan = {
+    ...addSeries({ interval: EVERY_30_MIN }, { goalTimeS: 7200 }),
+    goalTimeS: null,
+  };
+  const plan = { ...clearedPlan, goalTimeS: 10_800 };
+  expect(listRetimableSeries(clearedPlan, plan, FLAT_ROUTE)).toEqual(plan.series);
 });
