@@ -4,6 +4,7 @@ import type { CueContent, CueKind } from '../cue';
 import { AID_SERVICES, HAZARD_TYPES } from '../cueAction';
 import { createDefaultContent } from '../cueDefaults';
 import { fitWaypointText } from './waypointText';
+import { extractWords } from './waypointWords';
 
 type AidService = (typeof AID_SERVICES)[number];
 type HazardType = (typeof HAZARD_TYPES)[number];
@@ -27,12 +28,14 @@ const HAZARD_PATTERNS: Record<HazardType, RegExp> = {
   navigation: createTermPattern('easy.to.miss unmarked'),
 };
 
+const LIFE_BASE_TERMS = 'life.base base.vie base.de.vie base.vita';
+
 const SERVICE_PATTERNS: Record<AidService, RegExp> = {
   water: createTermPattern(`water drink hydration fountain eau fontaine acqua fontana wasser
     trinkwasser brunnen agua fuente`),
   food: createTermPattern(`food feed restaurant cafe refreshment ravito ravitaillement ristoro
-    verpflegung avituallamiento`),
-  drop_bag: createTermPattern('drop.bag life.base base.vie base.de.vie base.vita'),
+    verpflegung avituallamiento ${LIFE_BASE_TERMS}`),
+  drop_bag: createTermPattern(`drop.bag ${LIFE_BASE_TERMS}`),
   crew: createTermPattern('crew assistance assistenza'),
   medical: createTermPattern('medical medic first.aid secours soccorso medico'),
   toilets: createTermPattern('toilet toilette restroom wc'),
@@ -61,20 +64,6 @@ const KIND_PATTERNS: [CueKind, RegExp[]][] = [
   ['note', [createTermPattern('summit valley')]],
 ];
 
-/** "No water" and "Col des Fontaines" do not mean that there is water. */
-const MISLEADING_PHRASE_PATTERN = /\b(no|sans|pas de?|senza|keine?|sin|col des?|col du) [a-z]+/g;
-
-/** Lowercase ASCII words and numbers, separated by single spaces. */
-function extractWords(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\d+/g, ' $& ')
-    .replace(/[^a-z\d]+/g, ' ')
-    .replace(MISLEADING_PHRASE_PATTERN, '');
-}
-
 function matchKind(words: string): CueKind | undefined {
   return KIND_PATTERNS.find(([, patterns]) => patterns.some((pattern) => pattern.test(words)))?.[0];
 }
@@ -89,11 +78,17 @@ function guessKind(labels: readonly string[], description: string): CueKind {
 
 /** The content of a cue for `waypoint`, with its kind and action guessed from its text. */
 export function createWaypointContent(waypoint: Waypoint, radiusM: number): CueContent {
-  const labels = [waypoint.type, waypoint.symbol, waypoint.name].map(extractWords);
-  const description = extractWords(waypoint.description);
+  const fields = [waypoint.description, waypoint.type, waypoint.symbol, waypoint.name].map(
+    extractWords,
+  );
+  const [description, ...labels] = fields.map(({ affirmed }) => affirmed);
   const words = [...labels, description].join(' ');
+  const negatedWords = fields.map(({ negated }) => negated).join(' ');
+  const isNegated = (service: AidService) => SERVICE_PATTERNS[service].test(negatedWords);
+
+  const kind = guessKind(labels, description);
   const content = {
-    ...createDefaultContent(guessKind(labels, description), radiusM),
+    ...createDefaultContent(kind === 'drink' && isNegated('water') ? 'note' : kind, radiusM),
     ...fitWaypointText(waypoint),
   };
 
@@ -101,7 +96,7 @@ export function createWaypointContent(waypoint: Waypoint, radiusM: number): CueC
     const services = AID_SERVICES.filter(
       (service) =>
         content.action.services.includes(service) || SERVICE_PATTERNS[service].test(words),
-    );
+    ).filter((service) => !isNegated(service));
     return { ...content, action: { ...content.action, services } };
   }
   if (content.kind === 'hazard') {

@@ -174,3 +174,23 @@ describe('selection', () => {
     expect(suggested.map((pass) => Math.round(pass.distanceFromStartM))).toEqual(expectedM);
   });
 });
+
+describe('negated waypoint text', () => {
+  test.each([
+    [{ name: 'CP3 (no water)' }, []],
+    [{ name: 'Checkpoint 2', description: 'No water or food' }, []],
+    [{ name: 'Aid 5', description: 'Crew not allowed. Drop bags: no' }, ['water']],
+    [{ name: 'Aid 6 no crew but food' }, ['water', 'food']],
+  ])('%j offers %j', (fields, expectedServices) => {
+    expect(buildContent(fields).action.services).toEqual(expectedServices);
+  });
+
+  test.each([
+    [{ name: 'Fontaine', description: 'eau non potable' }, 'note'],
+    [{ name: 'Source', description: 'No drinking water' }, 'note'],
+    [{ name: 'Brunnen', description: 'Kein Trinkwasser' }, 'note'],
+    [{ name: 'Water No 2' }, 'drink'],
+  ])('%j is a %s', (fields, expectedKind) => {
+    expect(buildContent(fields).kind).toBe(expectedKind);
+  });
+});
