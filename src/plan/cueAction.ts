@@ -32,7 +32,7 @@ export const nutritionActionSchema = z.object({
 
 export const drinkActionSchema = z.object({
   item: itemSchema,
-  volumeMl: z.number().positive().max(5000),
+  volumeMl: z.number().min(10).max(5000),
   carbohydrateG: z.number().min(0).max(300),
 });
 

@@ -97,6 +97,13 @@ export function parseNumber(text: string, unitPattern = /^$/): ParseResult {
 
 /** Meters from "10,5", "10.5 km" or "6.5mi". A bare number is in kilometers or miles. */
 export function parseDistance(text: string, units: UnitSystem): ParseResult {
+  // Runners who count in miles also write "13.1m" for them.
+  const [, numeral] = /^([\d.,]+) ?m$/.exec(normalizeText(text)) ?? [];
+  if (numeral && units === 'imperial') {
+    return rejectText(
+      i18n.t('parsing.ambiguous', { first: `${numeral} mi`, second: `${numeral} metres` }),
+    );
+  }
   const defaultUnit = LENGTH_UNITS[DISPLAY_UNITS[units].distance];
   return parseQuantity(text, LENGTH_UNITS, defaultUnit, i18n.t('parsing.distance'));
 }

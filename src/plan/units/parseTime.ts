@@ -62,7 +62,7 @@ function getDurationS(text: string, leadingUnit: LeadingUnit): number | null {
 
 /** Rejects "3.45", which is written both for 3:45 and for the decimal that equals 3:27. */
 function rejectAmbiguousDecimal(text: string): ParseResult | null {
-  const match = /^(\d{1,3})[.,](?!00)([0-5]\d)$/.exec(compactText(text));
+  const match = /^(\d{1,3})\.(?!00)([0-5]\d)[hm]?$/.exec(normalizeDuration(text));
   if (!match) return null;
   const [, whole, fraction] = match;
   const sixtieths = String(Math.round(Number(fraction) * 0.6)).padStart(2, '0');
@@ -98,7 +98,7 @@ export function parsePace(text: string, units: UnitSystem): ParseResult {
     return rejectText(i18n.t('parsing.pace'));
   }
   return (
-    rejectAmbiguousDecimal(durationText.replace(/mins?/, '')) ??
+    rejectAmbiguousDecimal(durationText) ??
     acceptValue((durationS * METERS_PER_UNIT.km) / unitDistance.value)
   );
 }

@@ -127,3 +127,7 @@ test.each([
 ])('createOptionalParsedSchema maps %j to %j', (text, expected) => {
   expect(createOptionalParsedSchema(parseNumber).parse(text)).toBe(expected);
 });
+
+test('rejects "13.1m" as ambiguous in imperial units', () => {
+  expect(parseDistance('13.1m', 'imperial').message).toMatch(/13.1 mi.*13.1 metres/);
+});

@@ -129,3 +129,7 @@ describe('parseTimeOfDay', () => {
     expect(parseTimeOfDay(text).message).toContain('such as 18:15');
   });
 });
+
+test.each(['3.45h', '3,30 h', '1.30 min'])('rejects %s as ambiguous despite its unit', (text) => {
+  expect(parseDuration(text, 'h').isValid).toBe(false);
+});
