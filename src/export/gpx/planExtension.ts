@@ -6,6 +6,7 @@ import { type Plan, planSchema } from '@/src/plan/plan';
 import { getDistanceM } from '@/src/route/geo';
 import { getPositionAt, type Route } from '@/src/route/route';
 import { type DecodedRecord, decodeRecord, encodeRecord } from '@/src/storage/record';
+import { fitSeries } from '@/src/plan/series/seriesEdits';
 
 /** Allows for a tool that rounded the track's coordinates. */
 const MAX_CUE_OFFSET_M = 5;
@@ -55,7 +56,10 @@ export function restorePlan(
   route: Route,
   createId: () => string,
 ): Plan {
-  const series = portablePlan.series.map((rule) => ({ ...rule, id: createId() }));
+  const series = portablePlan.series.map((rule) => ({
+    ...fitSeries(rule, route.distanceM, route.distanceM),
+    id: createId(),
+  }));
   const newSeriesIds = new Map<string | null, string>(
     portablePlan.series.map(({ id }, index) => [id, series[index].id]),
   );

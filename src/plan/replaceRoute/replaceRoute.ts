@@ -2,18 +2,15 @@ import type { Route } from '@/src/route/route';
 
 import { type Cue, sortCues } from '../cue';
 import { replaceCues } from '../cueEdits';
-import { type Plan, type Series, summarizeRoute } from '../plan';
+import { type Plan, summarizeRoute } from '../plan';
 import type { CueTransfer } from './cueTransfer';
+import { fitSeries } from '../series/seriesEdits';
 
 export function listKeptCues(transfers: readonly CueTransfer[]): Cue[] {
   return sortCues(transfers.filter(({ isKept }) => isKept).map(({ newCue }) => newCue));
 }
 
 /** Fits the range of `series` to the new distance. One that ran to the finish still does. */
-function fitSeries(series: Series, oldDistanceM: number, newDistanceM: number): Series {
-  const toM = series.toM >= oldDistanceM ? newDistanceM : Math.min(series.toM, newDistanceM);
-  return { ...series, fromM: Math.min(series.fromM, toM), toM };
-}
 
 export function replaceRoute(
   plan: Plan,

@@ -73,6 +73,12 @@ export function saveSeries(plan: Plan, route: Route, series: Series, createId: (
   ]);
 }
 
+/** Limits `series` to a route of `newDistanceM`. One that ran to the finish still does. */
+export function fitSeries(series: Series, oldDistanceM: number, newDistanceM: number): Series {
+  const toM = series.toM >= oldDistanceM ? newDistanceM : Math.min(series.toM, newDistanceM);
+  return { ...series, fromM: Math.min(series.fromM, toM), toM };
+}
+
 export function removeSeries(plan: Plan, seriesId: string): Plan {
   return replaceCues(plan, listOtherCues(plan, seriesId));
 }

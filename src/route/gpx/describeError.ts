@@ -11,6 +11,7 @@ const TITLE_KEYS = {
   malformed: 'invalid',
   too_complex: 'invalid',
   too_many_points: 'tooManyPoints',
+  too_long: 'tooLong',
   no_points: 'noTrack',
   waypoints_only: 'noTrack',
   no_usable_points: 'noTrack',

@@ -7,6 +7,7 @@ export type GpxErrorReason =
   | 'malformed'
   | 'too_complex'
   | 'too_many_points'
+  | 'too_long'
   | 'no_points'
   | 'waypoints_only'
   | 'no_usable_points';

@@ -3,7 +3,7 @@ import { getEncoding } from 'encoding-sniffer/sniffer';
 
 import type { Waypoint } from '../route';
 import { GpxError, type GpxErrorReason } from './gpxError';
-import { MAX_WAYPOINT_COUNT } from './limits';
+import { MAX_DISTANCE_M, MAX_WAYPOINT_COUNT } from './limits';
 import { parseGpxElement } from './parseXml';
 import { type JoinedSegments, joinSegments, readCoordinate } from './points';
 import { getContents, getText, type XmlNode } from './xmlNode';
@@ -53,6 +53,7 @@ export function parseGpx(bytes: Uint8Array): GpxDocument {
     const segmentNodes = [...trackSegments, ...routeSegments].flat();
     throw new GpxError(getNoRouteReason(segmentNodes, waypointNodes.length > 0));
   }
+  if (joined.route.distanceM > MAX_DISTANCE_M) throw new GpxError('too_long');
 
   const waypoints = waypointNodes.slice(0, MAX_WAYPOINT_COUNT).flatMap(readWaypoint);
   return {
