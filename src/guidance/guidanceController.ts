@@ -69,8 +69,10 @@ export function createGuidanceController({
   async function endSession(active: ActiveSession, reason: EndReason, endedAtMs: number) {
     const lastEntry = createHistoryEntry(active, reason, endedAtMs);
     await saveEntry(lastEntry);
+    // A finished session that is still stored ends again at the next load, which retries its entry.
+    const shouldRetryEntry = reason === 'finished' && state.getState().hasSaveFailed;
     // If the deletion fails, the next load finds the history entry and deletes the session.
-    await Promise.allSettled([sessionStore.delete()]);
+    if (!shouldRetryEntry) await Promise.allSettled([sessionStore.delete()]);
     state.setState({ active: null, lastEntry });
     await locationManager.sync();
   }

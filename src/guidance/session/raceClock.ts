@@ -1,7 +1,12 @@
 import { getStartTimeMs } from '@/src/plan/pacing/startTime';
-import type { Plan } from '@/src/plan/plan';
+import { MAX_GOAL_TIME_S, type Plan } from '@/src/plan/plan';
 
 import type { EngineState } from '../engine';
+
+const MS_PER_HOUR = 3_600_000;
+/** Covers wave starts and a delayed start. */
+const MAX_START_OFFSET_MS = 12 * MS_PER_HOUR;
+const MAX_RACE_DURATION_MS = MAX_GOAL_TIME_S * 1000;
 
 interface RaceClockInput {
   readonly session: { readonly engine: EngineState };
@@ -15,10 +20,20 @@ interface RaceClock {
   readonly cutoffClockS: number | null;
 }
 
+/** The plan's start time, or null if this outing is not that race: a recce, or last year's plan. */
+function getApplicableStartMs({ session, plan }: RaceClockInput, timeMs: number): number | null {
+  const planStartMs = getStartTimeMs(plan);
+  if (planStartMs === null) return null;
+  const { startCrossedAtMs } = session.engine;
+  const offsetMs = (startCrossedAtMs ?? timeMs) - planStartMs;
+  const maxOffsetMs = startCrossedAtMs === null ? MAX_RACE_DURATION_MS : MAX_START_OFFSET_MS;
+  return offsetMs >= -MAX_START_OFFSET_MS && offsetMs <= maxOffsetMs ? planStartMs : null;
+}
+
 /** Both clocks at `timeMs`. Each is null while it has no origin. Pausing stops neither. */
 export function getRaceClock({ session, plan }: RaceClockInput, timeMs: number): RaceClock {
   const { startCrossedAtMs, joinedAtM } = session.engine;
-  const planStartMs = getStartTimeMs(plan);
+  const planStartMs = getApplicableStartMs({ session, plan }, timeMs);
   const isRaceUnderway = joinedAtM !== null && planStartMs !== null && planStartMs <= timeMs;
   const raceStartMs = startCrossedAtMs ?? (isRaceUnderway ? planStartMs : null);
   const cutoffStartMs = planStartMs ?? startCrossedAtMs;

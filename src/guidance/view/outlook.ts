@@ -87,18 +87,35 @@ export function getOutlook(active: ActiveSession, maxCueCount: number): Outlook 
   };
 }
 
+/** The aid station that the athlete is at, and how much of its planned stop has elapsed. */
+function findCurrentStop({ session: { engine }, plan }: ActiveSession, nowMs: number) {
+  const cue = plan.cues.find(
+    (candidate) =>
+      getPlannedStopS(candidate) > 0 &&
+      Math.abs(candidate.distanceFromStartM - engine.progressM) <= candidate.radiusM,
+  );
+  if (!cue) return null;
+  const outcome = getCueOutcome(engine, cue);
+  const dwellS = outcome.type === 'pending' ? 0 : (nowMs - outcome.timeMs) / 1000;
+  return { distanceM: cue.distanceFromStartM, elapsedS: Math.min(dwellS, getPlannedStopS(cue)) };
+}
+
 /** Null without a cutoff ahead, or while the cutoff clock has no origin. */
 export function getCutoffMargin(active: ActiveSession, nowMs: number): CutoffMargin | null {
   const { session, plan, route } = active;
-  const { progressM } = session.engine;
+  const stop = findCurrentStop(active, nowMs);
+  const progressM = stop?.distanceM ?? session.engine.progressM;
   const { cutoffClockS } = getRaceClock(active, nowMs);
   const cutoff = findNextCutoff(plan, progressM);
   if (!cutoff || cutoffClockS === null) return null;
 
   const schedule = createSchedule(plan, route);
+  // The planned travel time to a later cutoff includes the whole stop.
+  const elapsedStopS =
+    stop && schedule && cutoff.cue.distanceFromStartM > progressM ? stop.elapsedS : 0;
   return {
     cue: cutoff.cue,
-    marginS: getCutoffDeadlineS(cutoff, schedule, progressM) - cutoffClockS,
+    marginS: getCutoffDeadlineS(cutoff, schedule, progressM) + elapsedStopS - cutoffClockS,
     isProjected: schedule !== null,
   };
 }

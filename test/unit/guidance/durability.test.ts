@@ -177,3 +177,17 @@ describe('failures', () => {
     expect(toastStore.getState().toast.message).toMatch(/^Guidance couldn't carry on/);
   });
 });
+
+test('a finish whose history entry cannot be written is recorded at the next launch', async () => {
+  const { phone, app } = await startGuidance(route);
+  const { keyValueStore } = phone.services;
+  const { setItem } = keyValueStore;
+  keyValueStore.setItem = (key, value) =>
+    key.includes('history') ? Promise.reject(new Error('ENOSPC')) : setItem(key, value);
+  await app.moveAlongRoute(0, route.distanceM);
+
+  keyValueStore.setItem = setItem;
+  const relaunchedApp = launchApp(phone);
+  await relaunchedApp.guidance.restore();
+  expect(await relaunchedApp.listHistory()).toHaveLength(1);
+});

@@ -36,6 +36,13 @@ describe('getRaceClock', () => {
     expect(getRaceClock(active, nowMs)).toEqual({ raceTimeS: 100, cutoffClockS: 401 });
   });
 
+  test.each([7, -365])('ignores a plan start that is %d days from the outing', async (dayCount) => {
+    const { active, nowMs } = await runStretch(0, 400, {
+      startLocalTime: getStartLocalTime(dayCount * 86_400),
+    });
+    expect(getRaceClock(active, nowMs)).toEqual({ raceTimeS: 100, cutoffClockS: 100 });
+  });
+
   test('pausing stops neither clock', async () => {
     const { app, nowMs } = await runStretch(0, 400);
     await app.guidance.dispatchAction({ type: 'pause' });
@@ -113,6 +120,16 @@ describe('getCutoffMargin', () => {
   test('subtracts the planned travel time with a goal time', async () => {
     const { active, nowMs } = await runStretch(0, 2000, { cues, goalTimeS: 5000 });
     expect(getCutoffMargin(active, nowMs).marginS).toBeCloseTo(3000 - 500 - 4000 / 2, -1);
+  });
+
+  test('is the same on both sides of an aid station with a planned stop', async () => {
+    const station = buildCue(route, 2000, { kind: 'aid_station', action: { plannedStopS: 300 } });
+    const plan = { cues: [station, ...cues], goalTimeS: 5000 };
+    const before = await runStretch(0, 1980, plan);
+    const after = await runStretch(0, 2020, plan);
+    expect(getCutoffMargin(after.active, after.nowMs).marginS).toBeCloseTo(
+      getCutoffMargin(before.active, before.nowMs).marginS,
+    );
   });
 
   test('is null after a mid-course join without a start time', async () => {
