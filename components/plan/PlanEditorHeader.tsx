@@ -8,10 +8,15 @@ import { Row } from '@/components/ui/Row';
 import { WatchStatusBadge } from '@/components/watch/WatchStatusBadge';
 import { useCueHistory } from '@/hooks/useCueHistory';
 import { useWatchStatus } from '@/hooks/useWatch';
-import { formatHoursMinutes } from '@/src/plan/units/format';
+import { formatHoursMinutes, formatHoursMinutesSeconds } from '@/src/plan/units/format';
 import { sizes, spacing } from '@/src/theme';
 
 import { PlanMenuFlow, type PlanMenuFlowProps } from './PlanMenuFlow';
+
+function formatGoalTime(goalTimeS: number): string {
+  const seconds = Math.round(goalTimeS);
+  return seconds % 60 === 0 ? formatHoursMinutes(seconds) : formatHoursMinutesSeconds(seconds);
+}
 
 export function PlanEditorHeader({ plan, ...actionHandlers }: Omit<PlanMenuFlowProps, 'onClose'>) {
   const { t } = useTranslation();
@@ -25,7 +30,7 @@ export function PlanEditorHeader({ plan, ...actionHandlers }: Omit<PlanMenuFlowP
       ? activity
       : t('planEditor.subtitleWithGoal', {
           activity,
-          goalTime: formatHoursMinutes(plan.goalTimeS),
+          goalTime: formatGoalTime(plan.goalTimeS),
         });
 
   return (

@@ -4,7 +4,7 @@ import { colors, spacing } from '@/src/theme';
 
 import { Text } from './Text';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
 }

@@ -53,17 +53,17 @@ export function createGuidanceController({
   let lastSavedAtMs = 0;
 
   /** Guidance continues from memory after a failed write, so the failure is only reported. */
-  async function reportWrite(write: Promise<void>): Promise<void> {
+  async function recordWriteResult(write: Promise<void>): Promise<void> {
     const [result] = await Promise.allSettled([write]);
     state.setState({ hasSaveFailed: result.status === 'rejected' });
   }
 
-  const saveEntry = (entry: HistoryEntry) => reportWrite(historyStore.save(entry));
+  const saveEntry = (entry: HistoryEntry) => recordWriteResult(historyStore.save(entry));
 
   async function saveSession(active: ActiveSession): Promise<void> {
     state.setState({ active });
     lastSavedAtMs = clock.getNowMs();
-    await reportWrite(sessionStore.save(active.session));
+    await recordWriteResult(sessionStore.save(active.session));
   }
 
   async function endSession(active: ActiveSession, reason: EndReason, endedAtMs: number) {

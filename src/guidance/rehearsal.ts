@@ -58,8 +58,8 @@ function composeAlerts(context: DeliveryContext, event: EngineEvent): RehearsalA
   if (!cue) return [];
   const plannedS = createSchedule(plan, route)?.getElapsedAt(cue.distanceFromStartM) ?? null;
   const reminderDistanceM = event.type === 'reminder' ? event.aheadM : undefined;
-  const moment = { raceTimeS: plannedS, cutoffClockS: plannedS, reminderDistanceM };
-  return [{ cueId: cue.id, delivery: composeDelivery(context, cue, moment) }];
+  const timing = { raceTimeS: plannedS, cutoffClockS: plannedS, reminderDistanceM };
+  return [{ cueId: cue.id, delivery: composeDelivery(context, cue, timing) }];
 }
 
 /** Advances to the next alert, by at most `maxAdvanceM`. */

@@ -42,8 +42,8 @@ export type CueKind = (typeof CUE_KINDS)[number];
 export type AlertStrength = (typeof ALERT_STRENGTHS)[number];
 export type FactKind = (typeof FACT_KINDS)[number];
 
-export const titleSchema = z.string().trim().min(1).max(MAX_TITLE_LENGTH);
-export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
+const titleSchema = z.string().trim().min(1).max(MAX_TITLE_LENGTH);
+const noteSchema = z.string().max(MAX_NOTE_LENGTH);
 export const radiusSchema = z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M);
 
 const baseContentSchema = z.object({

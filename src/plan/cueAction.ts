@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { SECONDS_PER_DAY } from './units/conversion';
+
 export const MAX_ITEM_LENGTH = 40;
 export const MAX_ADVICE_LENGTH = 80;
 export const MAX_CHECKLIST_ITEM_COUNT = 12;
 export const MAX_CUTOFF_DAY_OFFSET = 30;
-const SECONDS_PER_DAY = 86_400;
 
 export const AID_SERVICES = ['water', 'food', 'drop_bag', 'crew', 'medical', 'toilets'] as const;
 export const EQUIPMENT_OPERATIONS = ['put_on', 'take_off', 'swap'] as const;

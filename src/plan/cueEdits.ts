@@ -1,15 +1,11 @@
 import { type Cue, sortCues } from './cue';
 import { MAX_CUE_COUNT, type Plan } from './plan';
 
-export class CueLimitError extends Error {
-  constructor(cueCount: number) {
-    super(`cueCount ${cueCount} exceeds MAX_CUE_COUNT ${MAX_CUE_COUNT}`);
-  }
-}
-
 /** Sets `plan.cues`, keeping the plan's invariants: sorted, within the limit, no empty series. */
 export function replaceCues(plan: Plan, cues: readonly Cue[]): Plan {
-  if (cues.length > MAX_CUE_COUNT) throw new CueLimitError(cues.length);
+  if (cues.length > MAX_CUE_COUNT) {
+    throw new RangeError(`cues.length ${cues.length} exceeds MAX_CUE_COUNT ${MAX_CUE_COUNT}`);
+  }
   const seriesIds = new Set(cues.map((cue) => cue.seriesId));
   return {
     ...plan,

@@ -18,7 +18,7 @@ const EMPTY_STACKS: HistoryStacks = { undo: [], redo: [] };
 export type HistoryDirection = keyof HistoryStacks;
 
 /** In-memory undo and redo. It observes the repository, so it covers every edit of cues. */
-export interface CueHistory {
+interface CueHistory {
   readonly stacksByPlanId: StoreApi<Partial<Record<string, HistoryStacks>>>;
   restoreSnapshot(planId: string, direction: HistoryDirection): Promise<void>;
 }

@@ -39,7 +39,7 @@ export function getCutoff(cue: Cue): Cutoff | null {
   return cue.kind === 'aid_station' ? cue.action.cutoff : null;
 }
 
-function resolveCue(cue: Cue, plan: CutoffInput): ResolvedCutoff | null {
+export function resolveCueCutoff(cue: Cue, plan: CutoffInput): ResolvedCutoff | null {
   const cutoff = getCutoff(cue);
   const cutoffS = cutoff && resolveCutoffS(cutoff, plan);
   return cutoffS === null ? null : { cue, cutoffS };
@@ -47,13 +47,13 @@ function resolveCue(cue: Cue, plan: CutoffInput): ResolvedCutoff | null {
 
 /** The plan's resolvable cutoffs in course order. */
 export function listCutoffs(plan: CutoffInput): ResolvedCutoff[] {
-  return plan.cues.flatMap((cue) => resolveCue(cue, plan) ?? []);
+  return plan.cues.flatMap((cue) => resolveCueCutoff(cue, plan) ?? []);
 }
 
 /** The first cutoff at or after `distanceM`. */
 export function findNextCutoff(plan: CutoffInput, distanceM: number): ResolvedCutoff | null {
   for (const cue of plan.cues) {
-    const cutoff = cue.distanceFromStartM >= distanceM ? resolveCue(cue, plan) : null;
+    const cutoff = cue.distanceFromStartM >= distanceM ? resolveCueCutoff(cue, plan) : null;
     if (cutoff) return cutoff;
   }
   return null;
@@ -71,6 +71,11 @@ export function getCutoffDeadlineS(
   if (!schedule) return cutoffS;
   const travelS = schedule.getElapsedAt(cue.distanceFromStartM) - schedule.getElapsedAt(distanceM);
   return cutoffS - travelS;
+}
+
+/** Whole seconds by which the planned arrival precedes the cutoff; negative if it is missed. */
+export function getPlannedMarginS({ cue, cutoffS }: ResolvedCutoff, schedule: Schedule): number {
+  return Math.round(cutoffS - schedule.getElapsedAt(cue.distanceFromStartM));
 }
 
 /** The first day on which `minuteOfDay` falls at least `minElapsedS` after the start. */

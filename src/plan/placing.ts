@@ -49,15 +49,14 @@ export function createPlacedCues(
   }));
 }
 
+export function isCrowdedBy(cue: Cue, distanceM: number): boolean {
+  return Math.abs(cue.distanceFromStartM - distanceM) < MIN_CUE_SPACING_M - ROUNDING_MARGIN_M;
+}
+
 /** The first of `cues` that is under 10 m along the route from one of `placements`. */
 export function findCrowdedCue(
   cues: readonly Cue[],
   placements: readonly Placement[],
 ): Cue | undefined {
-  return cues.find((cue) =>
-    placements.some(
-      ({ distanceM }) =>
-        Math.abs(cue.distanceFromStartM - distanceM) < MIN_CUE_SPACING_M - ROUNDING_MARGIN_M,
-    ),
-  );
+  return cues.find((cue) => placements.some(({ distanceM }) => isCrowdedBy(cue, distanceM)));
 }

@@ -5,10 +5,11 @@ import type { Route } from '@/src/route/route';
 
 import { cueContentSchema, cueSchema } from './cue';
 import { metricAlertSchema } from './metricAlert';
+import { SECONDS_PER_DAY } from './units/conversion';
 
 export const MAX_PLAN_NAME_LENGTH = 60;
 export const MAX_CUE_COUNT = 100;
-export const MAX_GOAL_TIME_S = 30 * 86_400;
+export const MAX_GOAL_TIME_S = 30 * SECONDS_PER_DAY;
 const THUMBNAIL_SAMPLE_COUNT = 80;
 
 export const ACTIVITIES = ['road_run', 'trail_run', 'hike', 'cycle'] as const;
@@ -67,10 +68,7 @@ export const planSchema = z.object({
 export type Plan = z.infer<typeof planSchema>;
 export type Series = z.infer<typeof seriesSchema>;
 export type FuelTargets = z.infer<typeof fuelTargetsSchema>;
-export type RouteSummary = Pick<
-  Plan,
-  'distanceM' | 'ascentM' | 'descentM' | 'thumbnailElevationsM'
->;
+type RouteSummary = Pick<Plan, 'distanceM' | 'ascentM' | 'descentM' | 'thumbnailElevationsM'>;
 
 export type RouteThumbnail = Pick<Plan, 'distanceM' | 'thumbnailElevationsM'>;
 

@@ -7,7 +7,7 @@ import type { Route } from '@/src/route/route';
 import { createSchedule } from './pacing/schedule';
 import { formatPlannedTimeOfDay } from './pacing/startTime';
 import type { Plan } from './plan';
-import { DISPLAY_UNITS, METERS_PER_UNIT } from './units/conversion';
+import { getDistanceUnitM } from './units/conversion';
 import { formatGrade, formatHoursMinutes, type Formatter } from './units/format';
 import { parseDistance } from './units/parse';
 import { acceptValue, type ParseResult, rejectText } from './units/parseResult';
@@ -15,20 +15,22 @@ import { acceptValue, type ParseResult, rejectText } from './units/parseResult';
 /** The most, in kilometers or miles, that showing a distance with one decimal adds to it. */
 const MAX_ROUNDING = 0.05;
 
-const getDistanceUnitM = ({ units }: Formatter) => METERS_PER_UNIT[DISPLAY_UNITS[units].distance];
-
 /** "10.0 km", or "10.05 km" where one decimal would hide the difference. */
 export function formatPosition(distanceM: number, formatter: Formatter): string {
-  const hundredths = Math.round((100 * distanceM) / getDistanceUnitM(formatter));
+  const hundredths = Math.round((100 * distanceM) / getDistanceUnitM(formatter.units));
   return formatter.formatDistance(distanceM, hundredths % 10 === 0 ? 1 : 2);
 }
 
 /** Meters from a typed distance. The course's length as displayed, rounded up, means its finish. */
-export function parsePosition(text: string, route: Route, formatter: Formatter): ParseResult {
+export function parsePosition(
+  text: string,
+  route: Pick<Route, 'distanceM'>,
+  formatter: Formatter,
+): ParseResult {
   const result = parseDistance(text, formatter.units);
   if (!result.isValid || result.value <= route.distanceM) return result;
   const distance = formatter.formatDistance(route.distanceM);
-  return result.value - route.distanceM <= MAX_ROUNDING * getDistanceUnitM(formatter)
+  return result.value - route.distanceM <= MAX_ROUNDING * getDistanceUnitM(formatter.units)
     ? acceptValue(route.distanceM)
     : rejectText(i18n.t('cueEditor.position.pastFinish', { distance }));
 }

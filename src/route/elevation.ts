@@ -13,7 +13,7 @@ export interface ElevationChange {
 }
 
 /** Moving average of `route.eleM`. The window is truncated at the ends and at gaps, which stay NaN. */
-export const getSmoothedElevations = memoizeByRoute(({ eleM }) => {
+const getSmoothedElevations = memoizeByRoute(({ eleM }) => {
   const smoothedM = new Float64Array(eleM.length);
   for (let index = 0; index < eleM.length; index++) {
     const minIndex = Math.max(0, index - SMOOTHING_RADIUS);

@@ -2,6 +2,10 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+export function roundToDigits(value: number, fractionDigits: number): number {
+  return Math.round(value * 10 ** fractionDigits) / 10 ** fractionDigits;
+}
+
 /** Index of the last element that is <= `value` in ascending `values`, or 0 if there is none. */
 export function findFloorIndex(values: ArrayLike<number>, value: number): number {
   let low = 0;

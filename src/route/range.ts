@@ -2,7 +2,7 @@ import type { Route } from './route';
 
 /** At this span 50 m is about 30 px wide on a phone. */
 export const MIN_SPAN_M = 500;
-/** Zooming in and out again can leave a range a hair short of the start or the finish. */
+/** Zooming in and out again can leave a range fractionally short of the start or the finish. */
 const ROUNDING_MARGIN_M = 0.001;
 
 /** A stretch of the route, by distance from the start. */
@@ -44,7 +44,7 @@ export function shiftRange(range: DistanceRange, deltaM: number, maxM: number): 
   return { fromM: Math.max(0, toM - spanM), toM };
 }
 
-/** Magnifies `range` by `factor`. `anchorM` keeps its place unless that would pass 0 or `maxM`. */
+/** Magnifies `range` by `factor`. `anchorM` stays fixed unless that would pass 0 or `maxM`. */
 export function zoomRange(
   range: DistanceRange,
   factor: number,

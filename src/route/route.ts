@@ -2,7 +2,7 @@ import { type Coordinate, getDistanceM, wrapLongitude } from './geo';
 import { clamp, findFloorIndex } from './math';
 
 /** Parallel arrays with one element per route point. */
-export interface PointColumns {
+interface PointColumns {
   readonly lat: Float64Array;
   readonly lon: Float64Array;
   /** NaN where the point has no elevation. */

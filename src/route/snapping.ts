@@ -54,7 +54,7 @@ export function findRoundCenter(route: Route, range: DistanceRange, unitM: numbe
 
 /** The next multiple of `stepM` after `distanceM`, or before it if `stepM` is negative. */
 export function stepDistance(route: Route, distanceM: number, stepM: number): number {
-  // The margin keeps a value that is a hair below a multiple from stepping onto that multiple.
+  // The margin keeps a value that is fractionally below a multiple from stepping onto that multiple.
   const stepCount = Math.floor(distanceM / stepM + 0.1) + 1;
   return clamp(stepCount * stepM, 0, route.distanceM);
 }

@@ -26,7 +26,7 @@ export function decodeRecord<Value>(schema: z.ZodType<Value>, json: string): Dec
 }
 
 /** One versioned, schema-checked value. */
-export interface StoredRecord<Value> {
+interface StoredRecord<Value> {
   /** Resolves to null if the record does not exist. */
   read(): Promise<DecodedRecord<Value> | null>;
   /** Rejects a value that `read` would report as damaged. */
@@ -51,7 +51,7 @@ export function openRecord<Value>(
 }
 
 /** Records of one type, stored separately so that a damaged one does not affect the others. */
-export interface RecordCollection<Value> {
+interface RecordCollection<Value> {
   open(id: string): StoredRecord<Value>;
   readAll(): Promise<({ readonly id: string } & DecodedRecord<Value>)[]>;
 }

@@ -4,6 +4,7 @@ import type { DeliveryTemplate } from '@/src/plan/delivery/deliveryTemplate';
 import { getActiveMetricAlert, type MetricRange } from '@/src/plan/metricAlert';
 import type { Plan } from '@/src/plan/plan';
 import type { UnitSystem } from '@/src/plan/settings';
+import { roundToDigits } from '@/src/route/math';
 import type { Route } from '@/src/route/route';
 
 import { type PayloadKey, PROTOCOL_VERSION } from './messages';
@@ -25,10 +26,6 @@ export interface WatchPayload
   readonly metricAlert: (MetricRange & { readonly text: string }) | null;
   readonly route: EncodedRoute;
   readonly cues: readonly (CueTrigger & { readonly delivery: DeliveryTemplate })[];
-}
-
-function roundToDigits(value: number, digitCount: number): number {
-  return Math.round(value * 10 ** digitCount) / 10 ** digitCount;
 }
 
 /** The lead repeats the card's text. Cutting it at a space splits no word or surrogate pair. */

@@ -113,9 +113,7 @@ test('"Start from" rejects a distance beyond the finish', async ({ page }) => {
   await openReadiness(page);
   await getTextbox(page, 'Start from').fill('12');
   await getButton(page, 'Start').tap();
-  await expect(page.getByRole('alert')).toHaveText(
-    'Enter a distance before the finish, at 5.0 km.',
-  );
+  await expect(page.getByRole('alert')).toHaveText('The course ends at 5.0 km.');
 });
 
 test('a second plan cannot start beside a running session', async ({ page }) => {

@@ -14,9 +14,9 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useLocationPreview, usePermissionState, useStartSession } from '@/hooks/useGuidance';
 import { useFormatter } from '@/hooks/useSettings';
 import { useWatchSession } from '@/hooks/useWatch';
-import { parseCourseDistance } from '@/src/guidance/view/courseDistance';
 import { canTrackLocation } from '@/src/guidance/view/readiness';
 import type { Plan } from '@/src/plan/plan';
+import { parsePosition } from '@/src/plan/positionText';
 import { createOptionalParsedSchema } from '@/src/plan/units/parseResult';
 import type { Route } from '@/src/route/route';
 
@@ -39,9 +39,9 @@ export function ReadinessForm({ plan, route, onStarted }: ReadinessFormProps) {
   useLocationPreview();
 
   const schema = z.object({
-    startM: createOptionalParsedSchema((text) =>
-      parseCourseDistance(text, route.distanceM, formatter),
-    ).transform((startM) => startM ?? 0),
+    startM: createOptionalParsedSchema((text) => parsePosition(text, route, formatter)).transform(
+      (startM) => startM ?? 0,
+    ),
     keepsScreenOn: z.boolean(),
     isSilent: z.boolean(),
   });

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import type { MetricAlertForm } from '@/hooks/useMetricAlertForm';
 import { BOUND_NAMES, type Metric } from '@/src/plan/metricAlert';
 import { spacing } from '@/src/theme';
-import { getWording } from '@/src/watch/metricAlert/notation';
+import { getBoundsLocaleKey } from '@/src/watch/metricAlert/notation';
 
 import { MetricPicker } from './MetricPicker';
 
@@ -28,7 +28,7 @@ export function MetricAlertFields({ form, metrics }: MetricAlertFieldsProps) {
             key={boundName}
             control={form.control}
             name={`bounds.${form.metric}.${boundName}`}
-            label={t(`metricAlert.${getWording(form.metric)}.${boundName}.label`)}
+            label={t(`metricAlert.${getBoundsLocaleKey(form.metric)}.${boundName}.label`)}
             unit={unit}
             parse={parseBound}
             formatValue={(bound) => `${formatBound(bound)} ${unit}`}

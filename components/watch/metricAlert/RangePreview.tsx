@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { MetricAlertForm } from '@/hooks/useMetricAlertForm';
 import { BOUND_NAMES } from '@/src/plan/metricAlert';
 import { colors, spacing } from '@/src/theme';
-import { getRangeParts, getWording } from '@/src/watch/metricAlert/notation';
+import { getRangeParts, getBoundsLocaleKey } from '@/src/watch/metricAlert/notation';
 
 import { ZoneGauge } from './ZoneGauge';
 
@@ -18,7 +18,11 @@ export function RangePreview({ form: { metric, range, notation } }: { form: Metr
   // A side with no bound is part of the target.
   const sides = BOUND_NAMES.map((name) =>
     range && range[name] !== null
-      ? { name, label: t(`metricAlert.${getWording(metric)}.${name}.zone`), color: colors.warning }
+      ? {
+          name,
+          label: t(`metricAlert.${getBoundsLocaleKey(metric)}.${name}.zone`),
+          color: colors.warning,
+        }
       : { name, label: t('metricAlert.noLimit'), color: null },
   );
 

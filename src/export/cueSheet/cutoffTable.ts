@@ -1,15 +1,12 @@
 import { i18n } from '@/src/i18n';
-import { listCutoffs, type ResolvedCutoff } from '@/src/plan/cutoffs';
+import { getPlannedMarginS, listCutoffs, type ResolvedCutoff } from '@/src/plan/cutoffs';
 
 import { createArrivalCell, createTimeCell, type SheetContext } from './sheetContext';
 import { type Cell, createLines, type Table } from './table';
 
-function createMarginCell(
-  { schedule, formatter }: SheetContext,
-  { cue, cutoffS }: ResolvedCutoff,
-): Cell {
+function createMarginCell({ schedule, formatter }: SheetContext, cutoff: ResolvedCutoff): Cell {
   if (!schedule) return [];
-  const marginS = cutoffS - schedule.getElapsedAt(cue.distanceFromStartM);
+  const marginS = getPlannedMarginS(cutoff, schedule);
   const duration = formatter.formatDuration(Math.abs(marginS));
   return marginS >= 0
     ? createLines('plain', i18n.t('export.sheet.inHand', { duration }))

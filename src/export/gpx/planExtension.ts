@@ -3,10 +3,10 @@ import type { z } from 'zod';
 import { moveCue, sortCues } from '@/src/plan/cue';
 import { replaceCues } from '@/src/plan/cueEdits';
 import { type Plan, planSchema } from '@/src/plan/plan';
+import { fitSeries } from '@/src/plan/series/seriesEdits';
 import { getDistanceM } from '@/src/route/geo';
 import { getPositionAt, type Route } from '@/src/route/route';
 import { type DecodedRecord, decodeRecord, encodeRecord } from '@/src/storage/record';
-import { fitSeries } from '@/src/plan/series/seriesEdits';
 
 /** Allows for a tool that rounded the track's coordinates. */
 const MAX_CUE_OFFSET_M = 5;

@@ -15,8 +15,8 @@ import { getDirectionToRoute } from '../view/directions';
 export function composeFiredCue(active: ActiveSession, cue: Cue, units: UnitSystem): Delivery {
   const { session, plan, route } = active;
   const outcome = getCueOutcome(session.engine, cue);
-  const moment = outcome.type === 'pending' ? undefined : getRaceClock(active, outcome.timeMs);
-  return composeDelivery({ plan, route, units }, cue, moment);
+  const timing = outcome.type === 'pending' ? undefined : getRaceClock(active, outcome.timeMs);
+  return composeDelivery({ plan, route, units }, cue, timing);
 }
 
 function composeReminder(active: ActiveSession, cue: Cue, units: UnitSystem): Delivery {

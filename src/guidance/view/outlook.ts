@@ -1,7 +1,7 @@
 import type { Cue } from '@/src/plan/cue';
 import { findNextCutoff, getCutoffDeadlineS } from '@/src/plan/cutoffs';
 import { getEffortProfile } from '@/src/plan/pacing/effortProfile';
-import { createSchedule, getStoppedTimeS } from '@/src/plan/pacing/schedule';
+import { createSchedule, getPlannedStopS, getStoppedTimeS } from '@/src/plan/pacing/schedule';
 import { interpolateSeries } from '@/src/route/math';
 
 import { getCueOutcome, getSpeedMps } from '../engine';

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { i18n } from '@/src/i18n';
+import { roundToDigits } from '@/src/route/math';
 
 import { radiusSchema } from '../cue';
 import {
@@ -27,19 +28,18 @@ export interface QuantityField {
   readonly formatInput: (value: number) => string;
 }
 
-const roundTo = (value: number, fractionDigits: number) => Number(value.toFixed(fractionDigits));
-const formatDecimal = (value: number) => String(roundTo(value, 2));
+const formatDecimal = (value: number) => String(roundToDigits(value, 2));
 
 function roundParser(parse: TextParser, fractionDigits = 0): TextParser {
   return (text) => {
     const result = parse(text);
-    return result.isValid ? acceptValue(roundTo(result.value, fractionDigits)) : result;
+    return result.isValid ? acceptValue(roundToDigits(result.value, fractionDigits)) : result;
   };
 }
 
 /** The shortest decimal in the display unit that converts back to the whole number `value`. */
 function formatConverted(value: number, factor: number): string {
-  const candidates = [0, 1].map((fractionDigits) => roundTo(value / factor, fractionDigits));
+  const candidates = [0, 1].map((fractionDigits) => roundToDigits(value / factor, fractionDigits));
   const exact = candidates.find((candidate) => Math.round(candidate * factor) === value);
   return formatDecimal(exact ?? value / factor);
 }

@@ -6,7 +6,7 @@ import type { Plan } from '../plan';
 import type { UnitSystem } from '../settings';
 import { describeAction } from './actionText';
 import {
-  type DeliveryMoment,
+  type DeliveryTiming,
   type DeliveryTemplate,
   type DeliveryText,
   fillDeliveryTemplate,
@@ -26,7 +26,7 @@ export interface Delivery extends DeliveryText {
   readonly speech: string | null;
 }
 
-const UNTIMED_MOMENT: DeliveryMoment = { raceTimeS: null, cutoffClockS: null };
+const NO_TIMING: DeliveryTiming = { raceTimeS: null, cutoffClockS: null };
 
 /** A mirrored notification has no icon, so the title names the kind unless the athlete's does. */
 function composeNotificationTitle({ kind, title }: Cue): string {
@@ -65,13 +65,9 @@ export function composeDeliveryTemplate(
   };
 }
 
-export function composeDelivery(
-  context: DeliveryContext,
-  cue: Cue,
-  moment = UNTIMED_MOMENT,
-): Delivery {
+export function composeDelivery(context: DeliveryContext, cue: Cue, timing = NO_TIMING): Delivery {
   const composeText = (formatter: Formatter) =>
-    fillDeliveryTemplate(composeDeliveryTemplate(context, cue, formatter), moment, formatter);
+    fillDeliveryTemplate(composeDeliveryTemplate(context, cue, formatter), timing, formatter);
 
   const text = composeText(createFormatter(context.units));
   if (!cue.alert.isSpoken) return { ...text, speech: null };

@@ -27,12 +27,12 @@ const getCumulativeGapsM = memoizeByRoute(({ eleM, cumDistM }) => {
   return cumGapM;
 });
 
-/** Whether enough of the remaining route has elevation to make a claim about all of it. */
-function hasElevationAhead({ route, distanceM }: FactInput): boolean {
-  const getGapM = (toM: number) =>
-    interpolateSeries(route.cumDistM, getCumulativeGapsM(route), toM);
-  const gapM = getGapM(route.distanceM) - getGapM(distanceM);
-  return gapM <= MAX_GAP_FRACTION * (route.distanceM - distanceM);
+/** Whether enough of the route up to `toM` has elevation to make a claim about all of it. */
+function hasElevationAhead({ route, distanceM }: FactInput, toM = route.distanceM): boolean {
+  const getGapM = (atM: number) =>
+    interpolateSeries(route.cumDistM, getCumulativeGapsM(route), atM);
+  const gapM = getGapM(toM) - getGapM(distanceM);
+  return gapM <= MAX_GAP_FRACTION * (toM - distanceM);
 }
 
 export function describeDistanceDone({ distanceM, formatter }: FactInput): FactResult {
@@ -64,7 +64,9 @@ export function describeNextAidStation(input: FactInput): FactResult {
     distance: formatter.formatProximity(targetM - distanceM),
   });
   const { ascentM } = getElevationChange(route, distanceM, targetM);
-  if (ascentM < MIN_REPORTED_ASCENT_M) return createTextFact(leg);
+  if (ascentM < MIN_REPORTED_ASCENT_M || !hasElevationAhead(input, targetM)) {
+    return createTextFact(leg);
+  }
   const ascent = formatter.formatLength(ascentM);
   return createTextFact(i18n.t('delivery.fact.legWithAscent', { leg, ascent }));
 }

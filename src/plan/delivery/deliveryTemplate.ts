@@ -44,7 +44,7 @@ export type FactTemplate = z.infer<typeof factTemplateSchema>;
 export type DeliveryTemplate = z.infer<typeof deliveryTemplateSchema>;
 
 /** The live values at the time of an alert. A fact whose clock is null is omitted. */
-export interface DeliveryMoment {
+export interface DeliveryTiming {
   /** Seconds since the athlete crossed the start. */
   readonly raceTimeS: number | null;
   /** Seconds since the plan's start time; `raceTimeS` if the plan has none. */
@@ -67,11 +67,11 @@ export interface DeliveryText {
 
 export function fillFactTemplate(
   fact: FactTemplate,
-  moment: DeliveryMoment,
+  timing: DeliveryTiming,
   formatter: Formatter,
 ): string | null {
   if (fact.type === 'text') return fact.text;
-  const clockS = fact.clock === 'race' ? moment.raceTimeS : moment.cutoffClockS;
+  const clockS = fact.clock === 'race' ? timing.raceTimeS : timing.cutoffClockS;
   if (clockS === null) return null;
 
   const marginS = fact.referenceS - clockS;
@@ -82,21 +82,21 @@ export function fillFactTemplate(
 
 export function fillDeliveryTemplate(
   template: DeliveryTemplate,
-  moment: DeliveryMoment,
+  timing: DeliveryTiming,
   formatter: Formatter,
 ): DeliveryText {
   const { kind, action, detail, checklist, note, notificationLead } = template;
   const fixedParts = { kind, action, detail, checklist, note };
 
-  if (moment.reminderDistanceM !== undefined) {
-    const distance = formatter.formatProximity(moment.reminderDistanceM);
+  if (timing.reminderDistanceM !== undefined) {
+    const distance = formatter.formatProximity(timing.reminderDistanceM);
     const title = template.reminderPrefix.replace('{distance}', distance) + template.title;
     // The facts describe the cue's position, which the athlete has not reached yet.
     const notification = { title, body: notificationLead };
     return { ...fixedParts, title, facts: [], notification, pattern: 'reminder' };
   }
 
-  const facts = template.facts.flatMap((fact) => fillFactTemplate(fact, moment, formatter) ?? []);
+  const facts = template.facts.flatMap((fact) => fillFactTemplate(fact, timing, formatter) ?? []);
   const body = [notificationLead, ...facts.map((fact) => `${fact}.`)].filter(Boolean).join(' ');
   const notification = { title: template.notificationTitle, body };
   return { ...fixedParts, title: template.title, facts, notification, pattern: template.strength };

@@ -29,7 +29,7 @@ function applyDraft(content: CueContent, { plan, route, distanceM, cueId }: Draf
   const otherCues = plan.cues.filter(({ id }) => id !== cueId);
   const draftPlan = { ...plan, cues: sortCues([...otherCues, cue]) };
   const plannedS = createSchedule(draftPlan, route)?.getElapsedAt(cue.distanceFromStartM) ?? null;
-  return { cue, plan: draftPlan, route, moment: { raceTimeS: plannedS, cutoffClockS: plannedS } };
+  return { cue, plan: draftPlan, route, timing: { raceTimeS: plannedS, cutoffClockS: plannedS } };
 }
 
 export function previewDelivery(
@@ -38,8 +38,8 @@ export function previewDelivery(
   { units }: Formatter,
   reminderDistanceM?: number,
 ): Delivery {
-  const { cue, plan, route, moment } = applyDraft(content, placement);
-  return composeDelivery({ plan, route, units }, cue, { ...moment, reminderDistanceM });
+  const { cue, plan, route, timing } = applyDraft(content, placement);
+  return composeDelivery({ plan, route, units }, cue, { ...timing, reminderDistanceM });
 }
 
 /** One preview for each of `content.facts`, in order. */
@@ -48,10 +48,10 @@ export function previewFacts(
   placement: DraftPlacement,
   formatter: Formatter,
 ): FactPreview[] {
-  const { cue, plan, route, moment } = applyDraft(content, placement);
+  const { cue, plan, route, timing } = applyDraft(content, placement);
   return content.facts.map((kind) => {
     const fact = describeFact(kind, { plan, route, distanceM: cue.distanceFromStartM, formatter });
     if (fact.type === 'unavailable') return { requirement: fact.requirement };
-    return { text: fillFactTemplate(fact, moment, formatter) };
+    return { text: fillFactTemplate(fact, timing, formatter) };
   });
 }

@@ -6,7 +6,7 @@ import { createSchedule } from '../pacing/schedule';
 
 type Wording = 'elapsed' | 'planDelta' | 'cutoffHere' | 'cutoffProjected' | 'cutoffCountdown';
 
-function getWordings(wording: Wording, distance?: string) {
+function getFactTemplates(wording: Wording, distance?: string) {
   return {
     early: i18n.t(`delivery.fact.${wording}.early`, { distance }),
     late: i18n.t(`delivery.fact.${wording}.late`, { distance }),
@@ -15,14 +15,14 @@ function getWordings(wording: Wording, distance?: string) {
 }
 
 export function describeElapsedTime(): FactResult {
-  return { type: 'time', clock: 'race', referenceS: 0, ...getWordings('elapsed') };
+  return { type: 'time', clock: 'race', referenceS: 0, ...getFactTemplates('elapsed') };
 }
 
 export function describePlanDelta({ plan, route, distanceM }: FactInput): FactResult {
   const schedule = createSchedule(plan, route);
   if (!schedule) return createUnavailableFact('goal_time');
   const referenceS = Math.round(schedule.getElapsedAt(distanceM));
-  return { type: 'time', clock: 'race', referenceS, ...getWordings('planDelta') };
+  return { type: 'time', clock: 'race', referenceS, ...getFactTemplates('planDelta') };
 }
 
 /** With a goal time, the margin is projected at the planned pace; otherwise it is a countdown. */
@@ -43,6 +43,6 @@ export function describeCutoffMargin({ plan, route, distanceM, formatter }: Fact
     type: 'time',
     clock: 'cutoff',
     referenceS: Math.round(getCutoffDeadlineS(cutoff, schedule, distanceM)),
-    ...getWordings(wording, formatter.formatDistance(cutoffM)),
+    ...getFactTemplates(wording, formatter.formatDistance(cutoffM)),
   };
 }

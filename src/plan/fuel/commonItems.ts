@@ -1,4 +1,5 @@
 import { i18n } from '@/src/i18n';
+import { roundToDigits } from '@/src/route/math';
 
 /** Starting values for one serving. The athlete replaces them with those on their own label. */
 export const COMMON_FOODS = [
@@ -24,7 +25,7 @@ export function getItemName(id: (CommonFood | CommonDrink)['id']): string {
 
 /** "2 gels" for a common food. Free text cannot be pluralized, so it gives "2 × rice cake". */
 export function formatServings(item: string, amount: number): string {
-  const count = Number(amount.toFixed(2));
+  const count = roundToDigits(amount, 2);
   const food = COMMON_FOODS.find(({ id }) => getItemName(id) === item.toLowerCase());
   if (food) return i18n.t(`delivery.servings.${food.id}`, { count });
   return count === 1 ? item : `${count} × ${item}`;

@@ -2,7 +2,7 @@ import type { Route } from '@/src/route/route';
 
 import type { Cue } from '../cue';
 import type { Cutoff } from '../cueAction';
-import { getCutoff, resolveCutoffS } from '../cutoffs';
+import { getCutoff, getPlannedMarginS, resolveCueCutoff } from '../cutoffs';
 import { getIntake, getTotalIntake, type Intake, mapNutrients } from './intake';
 import { createSchedule, type Schedule } from '../pacing/schedule';
 import type { Plan } from '../plan';
@@ -72,13 +72,9 @@ function checkCutoffs(plan: Plan, schedule: Schedule | null): CutoffCheck[] {
   return plan.cues.flatMap((cue) => {
     const cutoff = getCutoff(cue);
     if (!cutoff) return [];
-    const cutoffS = resolveCutoffS(cutoff, plan);
-    const isResolved = cutoffS !== null;
-    const marginS =
-      isResolved && schedule
-        ? Math.round(cutoffS - schedule.getElapsedAt(cue.distanceFromStartM))
-        : null;
-    return { cue, cutoff, isResolved, marginS };
+    const resolved = resolveCueCutoff(cue, plan);
+    const marginS = resolved && schedule && getPlannedMarginS(resolved, schedule);
+    return { cue, cutoff, isResolved: resolved !== null, marginS };
   });
 }
 

@@ -1,4 +1,5 @@
 import { i18n } from '@/src/i18n';
+import { roundToDigits } from '@/src/route/math';
 
 import type { CueContent } from '../cue';
 import type { Formatter } from '../units/format';
@@ -52,6 +53,6 @@ export function formatIntake(nutrient: Nutrient, value: number, formatter: Forma
 export function formatTotalIntake(nutrient: Nutrient, value: number, formatter: Formatter): string {
   const liters = value / MILLILITERS_PER_LITER;
   return nutrient === 'fluidMl' && formatter.units === 'metric' && liters >= 1
-    ? i18n.t('fuel.liters', { value: Number(liters.toFixed(2)) })
+    ? i18n.t('fuel.liters', { value: roundToDigits(liters, 2) })
     : formatIntake(nutrient, value, formatter);
 }

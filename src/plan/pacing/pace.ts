@@ -2,7 +2,7 @@ import { i18n } from '@/src/i18n';
 
 import type { Activity } from '../plan';
 import type { UnitSystem } from '../settings';
-import { DISPLAY_UNITS, METERS_PER_UNIT, SECONDS_PER_UNIT } from '../units/conversion';
+import { getDistanceUnitM, METERS_PER_UNIT, SECONDS_PER_UNIT } from '../units/conversion';
 import { formatMinutesSeconds, formatNumber } from '../units/format';
 import { parseSpeed } from '../units/parse';
 import { acceptValue, type TextParser } from '../units/parseResult';
@@ -18,7 +18,7 @@ interface PaceNotation {
 }
 
 export function getPaceNotation(activity: Activity, units: UnitSystem): PaceNotation {
-  const unitDistanceM = METERS_PER_UNIT[DISPLAY_UNITS[units].distance];
+  const unitDistanceM = getDistanceUnitM(units);
   if (activity === 'cycle') {
     return {
       type: 'speed',

@@ -3,7 +3,7 @@ import type { Route } from '@/src/route/route';
 
 import type { UnitSystem } from '../settings';
 import type { Schedule } from './schedule';
-import { DISPLAY_UNITS, METERS_PER_UNIT } from '../units/conversion';
+import { getDistanceUnitM } from '../units/conversion';
 
 /** In kilometers or miles. */
 const SPLIT_LENGTHS = [1, 2, 5, 10, 20, 50, 100, 200];
@@ -24,7 +24,7 @@ export interface Split {
 export function listSplits(schedule: Schedule, route: Route, units: UnitSystem): Split[] {
   const minLengthM = route.distanceM / MAX_SPLIT_COUNT;
   const lengthM =
-    SPLIT_LENGTHS.map((length) => length * METERS_PER_UNIT[DISPLAY_UNITS[units].distance]).find(
+    SPLIT_LENGTHS.map((length) => length * getDistanceUnitM(units)).find(
       (candidateM) => candidateM >= minLengthM,
     ) ?? minLengthM;
   const splitCount = Math.max(1, Math.ceil(route.distanceM / lengthM - MIN_SPLIT_FRACTION));

@@ -4,6 +4,7 @@ import { i18n } from '@/src/i18n';
 
 import type { UnitSystem } from '../settings';
 import { MIN_SERIES_SPACING_M, type SeriesRule } from './seriesLayout';
+import { parsePosition } from '../positionText';
 import { METERS_PER_UNIT } from '../units/conversion';
 import type { Formatter } from '../units/format';
 import { formatDistanceInput, formatMinutesInput } from '../units/formatInput';
@@ -14,8 +15,6 @@ import { parseMinutes } from '../units/parseTime';
 const DEFAULT_INTERVAL_M = { metric: 5 * METERS_PER_UNIT.km, imperial: 3 * METERS_PER_UNIT.mi };
 const DEFAULT_INTERVAL_S = 20 * 60;
 const MIN_INTERVAL_S = 60;
-/** The course length is displayed rounded, and typing it as displayed must be valid. */
-const FINISH_TOLERANCE_M = 100;
 
 /** Both interval fields are filled, so switching the interval type loses no text. */
 export function getSeriesFormValues(
@@ -41,12 +40,11 @@ export function getSeriesFormValues(
 
 /** A blank `from` is the start of the course, and a blank `to` is its finish. */
 export function createSeriesFormSchema(courseDistanceM: number, formatter: Formatter) {
-  const parseCourseDistance = (text: string) => parseDistance(text, formatter.units);
+  const parseInterval = (text: string) => parseDistance(text, formatter.units);
   const getMinMessage = (min: string) => i18n.t('series.error.intervalTooShort', { min });
 
-  const boundSchema = createOptionalParsedSchema(parseCourseDistance).refine(
-    (distanceM) => distanceM === null || distanceM <= courseDistanceM + FINISH_TOLERANCE_M,
-    i18n.t('series.error.pastFinish', { distance: formatter.formatDistance(courseDistanceM) }),
+  const boundSchema = createOptionalParsedSchema((text) =>
+    parsePosition(text, { distanceM: courseDistanceM }, formatter),
   );
   const baseSchema = z.object({
     distance: z.string(),
@@ -60,7 +58,7 @@ export function createSeriesFormSchema(courseDistanceM: number, formatter: Forma
     .discriminatedUnion('intervalType', [
       baseSchema.extend({
         intervalType: z.literal('distance'),
-        distance: createParsedSchema(parseCourseDistance).pipe(
+        distance: createParsedSchema(parseInterval).pipe(
           z
             .number()
             .min(
@@ -86,7 +84,7 @@ export function createSeriesFormSchema(courseDistanceM: number, formatter: Forma
           ? { type: 'distance', distanceM: values.distance }
           : { type: 'time', durationS: values.duration },
       fromM: values.from ?? 0,
-      toM: Math.min(values.to ?? Infinity, courseDistanceM),
+      toM: values.to ?? courseDistanceM,
       avoidsSteepGrades: values.avoidsSteepGrades,
     }));
 }

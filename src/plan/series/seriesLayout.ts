@@ -76,7 +76,7 @@ export function layOutSeries(
   const isGentle = (distanceM: number) =>
     Math.abs(getGradeAt(route, distanceM) ?? 0) < STEEP_GRADES[plan.activity];
 
-  /** Moves at most a third of the way to a neighbor, which preserves the order and the rhythm. */
+  /** Moves at most a third of the way to a neighbor, which preserves the order and the spacing. */
   function shiftToGentleGrade(distanceM: number, index: number): number {
     const gapBeforeM = distanceM - (evenDistancesM[index - 1] ?? 0);
     const gapAfterM = (evenDistancesM[index + 1] ?? route.distanceM) - distanceM;

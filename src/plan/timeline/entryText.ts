@@ -4,6 +4,7 @@ import type { TimelineEntry } from './timeline';
 import { summarizeAction } from '../delivery/actionText';
 import { getPlannedStopS } from '../pacing/schedule';
 import type { Formatter } from '../units/format';
+import { formatExactDuration } from '../units/formatInput';
 
 interface EntryText {
   /** "Aid station · Water, food". */
@@ -31,7 +32,7 @@ export function describeEntry(entry: TimelineEntry, formatter: Formatter): Entry
   // "Drink 250 ml" already names its kind.
   const summaryParts = action.startsWith(kind) ? [action] : [kind, action];
   const stop =
-    stopS > 0 ? i18n.t('timeline.stop', { duration: formatter.formatDuration(stopS) }) : null;
+    stopS > 0 ? i18n.t('timeline.stop', { duration: formatExactDuration(stopS, formatter) }) : null;
   const cutoff = cutoffMarginS === null ? null : describeCutoffMargin(cutoffMarginS, formatter);
   const elapsed =
     elapsedS !== null &&

@@ -1,11 +1,11 @@
 import type { Cue } from '../cue';
 import type { Plan } from '../plan';
 import type { UnitSystem } from '../settings';
-import { DISPLAY_UNITS, METERS_PER_UNIT } from '../units/conversion';
+import { getDistanceUnitM } from '../units/conversion';
 
 /** The middle of the range, rounded to a whole kilometer or mile if that stays inside it. */
 function getRoundMidpointM(fromM: number, toM: number, units: UnitSystem): number {
-  const unitM = METERS_PER_UNIT[DISPLAY_UNITS[units].distance];
+  const unitM = getDistanceUnitM(units);
   const midpointM = (fromM + toM) / 2;
   return toM - fromM > 2 * unitM ? Math.round(midpointM / unitM) * unitM : midpointM;
 }

@@ -2,10 +2,10 @@ import { type ElevationChange, getElevationChange } from '@/src/route/elevation'
 import type { Route } from '@/src/route/route';
 
 import type { Cue, CueKind } from '../cue';
-import { getCutoff, resolveCutoffS } from '../cutoffs';
+import { getPlannedMarginS, resolveCueCutoff } from '../cutoffs';
 import { createSchedule } from '../pacing/schedule';
 import { formatPlannedTimeOfDay } from '../pacing/startTime';
-import { findCrowdedCue } from '../placing';
+import { isCrowdedBy } from '../placing';
 import type { Plan } from '../plan';
 
 export interface TimelinePoint {
@@ -40,16 +40,6 @@ interface Timeline {
   readonly finish: TimelineArrival;
 }
 
-function getCutoffMarginS(plan: Plan, cue: Cue, elapsedS: number | null): number | null {
-  const cutoff = getCutoff(cue);
-  const cutoffS = cutoff && resolveCutoffS(cutoff, plan);
-  return cutoffS === null || elapsedS === null ? null : cutoffS - elapsedS;
-}
-
-function areCrowded(first: Cue, { id, distanceFromStartM }: Cue): boolean {
-  return findCrowdedCue([first], [{ id, distanceM: distanceFromStartM }]) !== undefined;
-}
-
 /** With `kindFilter`, legs span the cues that it hides: aid station to aid station, for example. */
 export function buildTimeline(plan: Plan, route: Route, kindFilter: CueKind | null): Timeline {
   const schedule = createSchedule(plan, route);
@@ -75,11 +65,12 @@ export function buildTimeline(plan: Plan, route: Route, kindFilter: CueKind | nu
     entries: cues.map((cue, index) => {
       const previousCue: Cue | undefined = cues[index - 1];
       const arrival = createArrival(previousCue, cue.distanceFromStartM);
+      const cutoff = resolveCueCutoff(cue, plan);
       return {
         ...arrival,
         cue,
-        cutoffMarginS: getCutoffMarginS(plan, cue, arrival.elapsedS),
-        isCrowded: previousCue !== undefined && areCrowded(previousCue, cue),
+        cutoffMarginS: cutoff && schedule && getPlannedMarginS(cutoff, schedule),
+        isCrowded: previousCue !== undefined && isCrowdedBy(previousCue, cue.distanceFromStartM),
       };
     }),
     finish: createArrival(cues.at(-1), route.distanceM),

@@ -1,4 +1,5 @@
 import { i18n } from '@/src/i18n';
+import { roundToDigits } from '@/src/route/math';
 
 import type { UnitSystem } from '../settings';
 import {
@@ -68,7 +69,7 @@ export function createFormatter(units: UnitSystem, unitStyle: UnitStyle = 'symbo
     if (unitStyle === 'symbol') {
       return { value: formatNumber(value, fractionDigits), unit: i18n.t(`units.symbol.${unit}`) };
     }
-    const count = Math.round(value * 10 ** fractionDigits) / 10 ** fractionDigits;
+    const count = roundToDigits(value, fractionDigits);
     return { value: String(count), unit: i18n.t(`units.name.${unit}`, { count }) };
   }
 

@@ -1,13 +1,14 @@
 import { i18n } from '@/src/i18n';
+import { roundToDigits } from '@/src/route/math';
 
 import type { UnitSystem } from '../settings';
-import { DISPLAY_UNITS, METERS_PER_UNIT } from './conversion';
+import { DISPLAY_UNITS, getDistanceUnitM } from './conversion';
 import { formatMinutesSeconds, type Formatter } from './format';
 
 /** Field text that `parseDistance` reads back to within a meter: "5", "3.107". */
 export function formatDistanceInput(distanceM: number, units: UnitSystem): string {
-  const distance = distanceM / METERS_PER_UNIT[DISPLAY_UNITS[units].distance];
-  return String(Number(distance.toFixed(3)));
+  const distance = distanceM / getDistanceUnitM(units);
+  return String(roundToDigits(distance, 3));
 }
 
 /** Field text that `parseDuration` reads back with minutes as the leading unit: "20", "1:30". */

@@ -1,7 +1,7 @@
 import { i18n } from '@/src/i18n';
 
 import type { UnitSystem } from '../settings';
-import { METERS_PER_UNIT, SECONDS_PER_UNIT } from './conversion';
+import { METERS_PER_UNIT, SECONDS_PER_DAY, SECONDS_PER_UNIT } from './conversion';
 import { parseDistance } from './parse';
 import { acceptValue, normalizeText, type ParseResult, rejectText } from './parseResult';
 
@@ -20,8 +20,6 @@ const SUFFIXED_PATTERN = new RegExp(
 const PACE_PATTERN = /^(.*?)(?:(?:\/|per)([a-z]+))?$/;
 /** "18:15", "6.15pm", "18h15", "18h", "0615" or "6am". */
 const TIME_OF_DAY_PATTERN = /^(\d{1,2}?)(?:[:.,h]?([0-5]\d))?(h|[ap]\.?m?\.?)?$/;
-
-const SECONDS_PER_DAY = 24 * SECONDS_PER_UNIT.h;
 
 /** Removes spaces, except between digits: "1 45" must not become 145. */
 function compactText(text: string): string {

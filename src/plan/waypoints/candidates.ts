@@ -26,9 +26,9 @@ export interface WaypointCandidate {
   readonly isAdded: boolean;
 }
 
-type Place = Pick<WaypointCandidate, 'content' | 'distanceFromStartM'>;
+type TitledPosition = Pick<WaypointCandidate, 'content' | 'distanceFromStartM'>;
 
-function isSamePlace(first: Place, second: Place): boolean {
+function isSameWaypointPass(first: TitledPosition, second: TitledPosition): boolean {
   return (
     first.content.title === second.content.title &&
     Math.abs(first.distanceFromStartM - second.distanceFromStartM) <= DUPLICATE_RANGE_M
@@ -36,11 +36,11 @@ function isSamePlace(first: Place, second: Place): boolean {
 }
 
 /** Recognizes a cue that was since renamed, by its position, or nudged, by its title. */
-function hasCueFor(cues: readonly Cue[], place: Place): boolean {
+function hasCueFor(cues: readonly Cue[], place: TitledPosition): boolean {
   return cues.some(
     (cue) =>
       cue.distanceFromStartM === place.distanceFromStartM ||
-      isSamePlace({ content: cue, distanceFromStartM: cue.distanceFromStartM }, place),
+      isSameWaypointPass({ content: cue, distanceFromStartM: cue.distanceFromStartM }, place),
   );
 }
 
@@ -49,7 +49,7 @@ function removeDuplicates(sortedCandidates: readonly WaypointCandidate[]): Waypo
   const lastByTitle = new Map<string, WaypointCandidate>();
   return sortedCandidates.filter((candidate) => {
     const previous = lastByTitle.get(candidate.content.title);
-    if (previous && isSamePlace(previous, candidate) && !previous.isFarOff) return false;
+    if (previous && isSameWaypointPass(previous, candidate) && !previous.isFarOff) return false;
     lastByTitle.set(candidate.content.title, candidate);
     return true;
   });

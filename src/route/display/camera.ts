@@ -45,7 +45,7 @@ export function toPlanePoint(camera: Camera, size: Size, screenPoint: Point): Po
   };
 }
 
-/** Magnifies by `factor`, within the limits of scale. The plane point `anchor` keeps its place. */
+/** Magnifies by `factor`, within the limits of scale. The plane point `anchor` stays fixed. */
 export function zoomCamera(
   camera: Camera,
   factor: number,

@@ -14,7 +14,7 @@ import type { Activity, Plan } from '@/src/plan/plan';
 import type { UnitSystem } from '@/src/plan/settings';
 import { createOptionalParsedSchema, rejectText } from '@/src/plan/units/parseResult';
 
-import { getMetricNotation, getWording, type MetricNotation } from './notation';
+import { getMetricNotation, getBoundsLocaleKey, type MetricNotation } from './notation';
 
 /** Each metric has its own pair of fields, so switching between metrics loses no text. */
 const formValuesSchema = z.object({
@@ -39,7 +39,7 @@ function createBoundsSchema(metric: Metric, { unit, parseBound, formatBound }: M
     .refine(hasAnyBound, { path: ['high'], error: i18n.t('metricAlert.missingBound') })
     .refine(areBoundsOrdered, {
       path: ['high'],
-      error: i18n.t(`metricAlert.${getWording(metric)}.unordered`),
+      error: i18n.t(`metricAlert.${getBoundsLocaleKey(metric)}.unordered`),
     });
 }
 

@@ -2,11 +2,17 @@ import { i18n } from '@/src/i18n';
 import type { Metric, MetricRange } from '@/src/plan/metricAlert';
 import type { Activity } from '@/src/plan/plan';
 import type { UnitSystem } from '@/src/plan/settings';
-import { DISPLAY_UNITS, METERS_PER_UNIT, SECONDS_PER_UNIT } from '@/src/plan/units/conversion';
+import {
+  DISPLAY_UNITS,
+  getDistanceUnitM,
+  METERS_PER_UNIT,
+  SECONDS_PER_UNIT,
+} from '@/src/plan/units/conversion';
 import { formatMinutesSeconds } from '@/src/plan/units/format';
 import { parseNumber, parseSpeed } from '@/src/plan/units/parse';
 import type { TextParser } from '@/src/plan/units/parseResult';
 import { parsePace } from '@/src/plan/units/parseTime';
+import { roundToDigits } from '@/src/route/math';
 
 /** Converts between a stored bound and the text that the athlete reads and types. */
 export interface MetricNotation {
@@ -16,7 +22,7 @@ export interface MetricNotation {
   readonly formatBound: (bound: number) => string;
 }
 
-const formatDecimal = (value: number) => String(Math.round(value * 10) / 10);
+const formatDecimal = (value: number) => String(roundToDigits(value, 1));
 
 function createCountNotation(unit: string, unitPattern: RegExp): MetricNotation {
   return { unit, parseBound: (text) => parseNumber(text, unitPattern), formatBound: formatDecimal };
@@ -28,7 +34,7 @@ export function getMetricNotation(
   units: UnitSystem,
 ): MetricNotation {
   const distanceUnit = DISPLAY_UNITS[units].distance;
-  const unitDistanceM = METERS_PER_UNIT[distanceUnit];
+  const unitDistanceM = getDistanceUnitM(units);
 
   switch (metric) {
     case 'heart_rate':
@@ -63,7 +69,10 @@ export function getRangeParts({ metric, low, high }: MetricRange, { formatBound 
     .join('–');
   if (low !== null && high !== null) return { qualifier: '', figure };
   const boundName = low === null ? 'high' : 'low';
-  return { qualifier: i18n.t(`metricAlert.${getWording(metric)}.${boundName}.qualifier`), figure };
+  return {
+    qualifier: i18n.t(`metricAlert.${getBoundsLocaleKey(metric)}.${boundName}.qualifier`),
+    figure,
+  };
 }
 
 /** "Power 200–250 W". */
@@ -79,6 +88,6 @@ export function describeMetricAlert(
 }
 
 /** Selects the locale keys for a metric's bounds. A low pace is a fast one, which needs saying. */
-export function getWording(metric: Metric): 'paceBounds' | 'bounds' {
+export function getBoundsLocaleKey(metric: Metric): 'paceBounds' | 'bounds' {
   return metric === 'pace' ? 'paceBounds' : 'bounds';
 }
