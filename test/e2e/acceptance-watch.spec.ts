@@ -61,10 +61,10 @@ test('8. Cue fires on the watch', async ({ page }) => {
 
   await emitFixAt(page, route, 1970);
   await expect(card).toContainText('Bottle');
-  await getButton(face, 'Dismiss').tap();
+  await getButton(face, 'Got it').tap();
 
   for (const distanceM of [1970, 1970, 1975, 1980]) await emitFixAt(page, route, distanceM);
-  await expect(face).toContainText('1 of 1 done');
+  await expect(face).toContainText('1 of 1 cue');
   await expect(card).toBeHidden();
   expect(await readWatchHaptics(page)).toEqual(['standard']);
 });

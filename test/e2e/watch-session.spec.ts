@@ -8,6 +8,11 @@ import { openWatchFace, readWatchHaptics, sendToWatch, startOnWatch } from './su
 
 const route = buildStraightRoute(3000);
 
+async function stopOnWatch(face) {
+  await getButton(face, 'Stop on watch').tap();
+  await getButton(face, 'Stop').tap();
+}
+
 test.beforeEach(async ({ page }) => {
   const plan = await seedPlan(page, route, {
     metricAlert: { id: 'alert-1', metric: 'pace', low: 270, high: 300 },
@@ -31,7 +36,7 @@ test('Start shows the workout that the watch would open', async ({ page }) => {
 test('shows the next cue, the distance to it and the count done', async ({ page }) => {
   await moveAlongRoute(page, route, 0, 400);
 
-  await expect(await openWatchFace(page)).toContainText(/0 of 2 done.*Drink.*600 m.*Bottle/);
+  await expect(await openWatchFace(page)).toContainText(/0 of 2 cues.*Drink.*600 m.*Bottle/);
 });
 
 test('fills in the facts about time on the card', async ({ page }) => {
@@ -57,27 +62,27 @@ test('goes on after a relaunch without repeating a cue', async ({ page }) => {
   expect(await readWatchHaptics(page)).toEqual(['standard', 'reminder', 'urgent']);
 });
 
-test('shows Off course, with one haptic', async ({ page }) => {
+test('shows Off course and the way back, with one haptic', async ({ page }) => {
   await moveAlongRoute(page, route, 0, 400);
   await moveAlongRoute(page, route, 400, 700, { eastM: 250 });
 
-  await expect(await openWatchFace(page)).toContainText('Off course');
+  await expect(await openWatchFace(page)).toContainText(/Off course.*250 m.*Course is west/);
   expect(await readWatchHaptics(page)).toEqual(['off course']);
 });
 
 test('finishes by itself at the end of the course', async ({ page }) => {
   await moveAlongRoute(page, route, 0, 3000);
 
-  await expect(await openWatchFace(page)).toContainText(/Finished.*2 of 2 triggered/);
+  await expect(await openWatchFace(page)).toContainText(/Finished.*Cues 2 of 2/);
 });
 
 test('Stop lists the cues that were triggered', async ({ page }) => {
   await moveAlongRoute(page, route, 0, 1500);
   const face = await openWatchFace(page);
 
-  await getButton(face, 'Stop on watch').tap();
+  await stopOnWatch(face);
 
-  await expect(face).toContainText(/Finished.*1 of 2 triggered.*Bottle/);
+  await expect(face).toContainText(/Stopped.*Cues 1 of 2.*Bottle.*Cattle grid.*Not reached/);
 });
 
 test('phone guidance beside the watch offers to follow silently', async ({ page }) => {
@@ -96,7 +101,7 @@ test('the warning about double cues ends when the watch stops', async ({ page })
   await navigateTo(page, 'Readiness', { planId: 'plan-1' });
   await expect(page.getByText('Cues would come twice')).toBeVisible();
 
-  await getButton(await openWatchFace(page), 'Stop on watch').tap();
+  await stopOnWatch(await openWatchFace(page));
 
   await expect(page.getByText('Cues would come twice')).toBeHidden();
 });

@@ -88,6 +88,10 @@ test("the bench's watch", async ({ page }) => {
   await moveAlongRoute(page, route, 0, 2560);
   await capturePanel('active');
 
+  await getButton(face, 'Stop on watch').tap();
+  await capturePanel('stop');
+  await getButton(face, 'Keep going').tap();
+
   await moveAlongRoute(page, route, 2560, 3200);
   await capturePanel('card');
 

@@ -5,10 +5,11 @@ import { cueKindColors } from '@/src/theme';
 
 interface CardFaceProps {
   delivery: DeliveryText;
+  waitingCount: number;
   onDismiss: () => void;
 }
 
-export function CardFace({ delivery, onDismiss }: CardFaceProps) {
+export function CardFace({ delivery, waitingCount, onDismiss }: CardFaceProps) {
   const { kind, title, action, detail, checklist, note, facts } = delivery;
   const color = cueKindColors[kind];
   const lines = [detail, ...checklist.map((item) => `○ ${item}`), note].filter(Boolean);
@@ -25,7 +26,9 @@ export function CardFace({ delivery, onDismiss }: CardFaceProps) {
           <small key={fact}>{fact}</small>
         ))}
       </article>
-      <button onClick={onDismiss}>Dismiss</button>
+      <button className="watch-primary" style={{ background: color }} onClick={onDismiss}>
+        {waitingCount > 0 ? `Next (${waitingCount} more)` : 'Got it'}
+      </button>
     </>
   );
 }

@@ -1,44 +1,63 @@
 import { cueKindIcons } from '@/components/cue/cueKindIcons';
 import { Icon } from '@/components/ui/Icon';
-import { getCueOutcome } from '@/src/guidance/engine';
-import { formatHoursMinutesSeconds } from '@/src/plan/units/format';
+import { type CueOutcome, getCueOutcome } from '@/src/guidance/engine';
+import { createFormatter, formatHoursMinutesSeconds } from '@/src/plan/units/format';
 import { colors, cueKindColors } from '@/src/theme';
 import type { WatchPayload } from '@/src/watch/payload';
 
-import { MessageFace } from './MessageFace';
+import { FigureRow } from './FigureRow';
 import type { WatchSession } from '../../standIns/watch/tracker';
 
 interface FinishedFaceProps {
   payload: WatchPayload;
   session: WatchSession;
+  endedAtMs: number;
   onDone: () => void;
 }
 
-export function FinishedFace({ payload: { cues }, session, onDone }: FinishedFaceProps) {
-  const firedCues = cues.flatMap((cue) => {
-    const outcome = getCueOutcome(session.engineState, cue);
-    if (outcome.type !== 'fired') return [];
-    return { ...cue, elapsedS: (outcome.timeMs - session.startedAtMs) / 1000 };
-  });
+export function FinishedFace({ payload, session, endedAtMs, onDone }: FinishedFaceProps) {
+  const { engineState } = session;
+  const { formatDistance } = createFormatter(payload.units);
+  const startMs = engineState.startCrossedAtMs ?? session.startedAtMs;
+  const cues = payload.cues.map((cue) => ({ ...cue, outcome: getCueOutcome(engineState, cue) }));
+  const firedCount = cues.filter(({ outcome }) => outcome.type === 'fired').length;
+
+  function formatTime(timeMs: number): string {
+    return formatHoursMinutesSeconds(Math.max(timeMs - startMs, 0) / 1000);
+  }
+
+  function formatOutcome(outcome: CueOutcome): string {
+    if (outcome.type === 'fired') return formatTime(outcome.timeMs);
+    return outcome.type === 'passed' ? 'Passed' : 'Not reached';
+  }
 
   return (
     <>
-      <MessageFace
-        icon="flag"
-        color={colors.success}
-        title="Finished"
-        message={`${firedCues.length} of ${cues.length} triggered`}
+      <h3 className="watch-title">
+        {engineState.status.type === 'finished' ? 'Finished' : 'Stopped'}
+      </h3>
+      <h3>{payload.name}</h3>
+      <FigureRow
+        valuesByLabel={{ Time: formatTime(endedAtMs), Cues: `${firedCount} of ${cues.length}` }}
       />
-      {firedCues.map(({ id, delivery: { kind, title }, elapsedS }) => (
+      <button className="watch-primary" style={{ background: colors.success }} onClick={onDone}>
+        Done
+      </button>
+      {cues.map(({ id, delivery: { kind, title }, distanceFromStartM, outcome }) => (
         <div key={id} className="watch-row">
-          <Icon name={cueKindIcons[kind]} size={16} color={cueKindColors[kind]} />
+          <Icon
+            name={cueKindIcons[kind]}
+            size={16}
+            color={outcome.type === 'fired' ? cueKindColors[kind] : colors.muted}
+          />
           <span>
             {title}
-            <small>{formatHoursMinutesSeconds(elapsedS)}</small>
+            <small>
+              {formatDistance(distanceFromStartM)} · {formatOutcome(outcome)}
+            </small>
           </span>
         </div>
       ))}
-      <button onClick={onDone}>Done</button>
     </>
   );
 }

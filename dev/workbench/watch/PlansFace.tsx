@@ -1,25 +1,36 @@
 import { activityIcons } from '@/components/plan/activityIcons';
 import { Icon } from '@/components/ui/Icon';
+import { createFormatter } from '@/src/plan/units/format';
 import { colors } from '@/src/theme';
 import type { WatchPayload } from '@/src/watch/payload';
+import { decodeRoute } from '@/src/watch/routeEncoding';
 
+import { formatCueCount } from './formatCueCount';
 import { MessageFace } from './MessageFace';
-import { PayloadFigures } from './PayloadFigures';
 
 interface PlansFaceProps {
   payloads: readonly WatchPayload[];
   onSelect: (planId: string) => void;
 }
 
+function formatSubtitle({ units, route, cues }: WatchPayload): string {
+  const distance = createFormatter(units).formatDistance(decodeRoute(route).distanceM);
+  return `${distance} · ${formatCueCount(cues.length)}`;
+}
+
 export function PlansFace({ payloads, onSelect }: PlansFaceProps) {
   if (payloads.length === 0) {
     return (
-      <MessageFace icon="map" title="Nothing installed" message="Send a plan from your phone." />
+      <MessageFace
+        icon="map"
+        title="No plans yet"
+        message="Open a plan in Cueline on your iPhone and tap Send to watch."
+      />
     );
   }
   return (
     <>
-      <h3 className="watch-title">Installed plans</h3>
+      <h3 className="watch-title">Plans</h3>
       {payloads.map((payload) => (
         <button
           key={payload.planId}
@@ -30,7 +41,7 @@ export function PlansFace({ payloads, onSelect }: PlansFaceProps) {
           <Icon name={activityIcons[payload.activity]} size={18} color={colors.accent} />
           <span>
             {payload.name}
-            <PayloadFigures payload={payload} />
+            <small>{formatSubtitle(payload)}</small>
           </span>
         </button>
       ))}

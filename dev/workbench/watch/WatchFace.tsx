@@ -11,7 +11,7 @@ import type { WatchSimulator } from '../../standIns/watch';
 
 export function WatchFace({ watch: { state, library, tracker } }: { watch: WatchSimulator }) {
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
-  const { status } = useStore(state);
+  const { status, supportsMetricAlerts } = useStore(state);
   const { session, cards } = useStore(tracker.state);
   const payloads = useStore(library.state).plans.map((plan) => plan.payload);
   const payload = payloads.find(({ planId }) => planId === (session?.planId ?? selectedPlanId));
@@ -25,6 +25,7 @@ export function WatchFace({ watch: { state, library, tracker } }: { watch: Watch
     return (
       <ReadyFace
         payload={payload}
+        supportsMetricAlerts={supportsMetricAlerts}
         onBack={() => setSelectedPlanId(null)}
         onStart={() => {
           tracker.startSession(payload.planId);
@@ -33,8 +34,15 @@ export function WatchFace({ watch: { state, library, tracker } }: { watch: Watch
       />
     );
   }
-  if (cards.length > 0)
-    return <CardFace delivery={cards[0].delivery} onDismiss={tracker.dismissCard} />;
+  if (cards.length > 0) {
+    return (
+      <CardFace
+        delivery={cards[0].delivery}
+        waitingCount={cards.length - 1}
+        onDismiss={tracker.dismissCard}
+      />
+    );
+  }
   if (session.endedAtMs === null) {
     return (
       <ActiveFace
@@ -44,5 +52,12 @@ export function WatchFace({ watch: { state, library, tracker } }: { watch: Watch
       />
     );
   }
-  return <FinishedFace payload={payload} session={session} onDone={tracker.dismissSummary} />;
+  return (
+    <FinishedFace
+      payload={payload}
+      session={session}
+      endedAtMs={session.endedAtMs}
+      onDone={tracker.dismissSummary}
+    />
+  );
 }

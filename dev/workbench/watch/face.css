@@ -37,14 +37,20 @@
   gap: 3px;
   text-align: center;
 }
-.watch-title {
-  padding: 4px 10px;
+.watch-screen .watch-title {
+  padding: 5px 10px;
   color: var(--accent);
-}
-.watch-count {
-  padding: 6px 10px;
-  font-weight: 600;
+  font-size: 14px;
   text-align: right;
+}
+.watch-status {
+  font-size: 12px;
+  text-align: center;
+}
+.watch-figure-row {
+  display: flex;
+  justify-content: space-between;
+  font-weight: 700;
 }
 .watch-figure {
   font-size: 46px;
@@ -61,7 +67,7 @@
 .watch-screen progress {
   width: 76%;
   height: 6px;
-  margin: 0 auto 8px;
+  margin: 0 auto;
   overflow: hidden;
   border: 0;
   border-radius: 3px;
@@ -107,6 +113,7 @@
   border-radius: 14px;
   text-align: left;
 }
-.watch-row small {
+.watch-row small,
+.watch-figure-row small {
   display: block;
 }

@@ -1,0 +1,3 @@
+export function formatCueCount(count: number): string {
+  return count === 1 ? '1 cue' : `${count} cues`;
+}
