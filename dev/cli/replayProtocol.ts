@@ -2,11 +2,11 @@
 import { readFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 
-
-import type { Course, Fix } from '@/src/guidance/engine';
+import type { Course } from '@/src/guidance/engine';
 import { createCue, radiusSchema, sortCues } from '@/src/plan/cue';
 import { createDefaultContent } from '@/src/plan/cueDefaults';
 import { parseGpx } from '@/src/route/gpx/parseGpx';
+import type { LocationFix } from '@/src/services/location';
 import { z } from 'zod';
 
 const jobSchema = z.object({
@@ -27,7 +27,7 @@ const jobSchema = z.object({
 export interface ReplayJob {
   readonly course: Course;
   readonly startM: number;
-  readonly fixes: readonly Fix[];
+  readonly fixes: readonly LocationFix[];
   /** Indices of the fixes before which the state is serialized and parsed again. */
   readonly restartAt: readonly number[];
 }

@@ -48,7 +48,7 @@ export function runEngineScenarios() {
       .travelSideways(500, 0, 400)
       .reportAt(1900, { fixCount: 4 })
       .travel(1900, 2400),
-    'unusable fixes, a spike and a leap': createOuting(outAndBack, [300, 1000], { intervalS: 1 })
+    'unusable fixes, a spike and a jump': createOuting(outAndBack, [300, 1000], { intervalS: 1 })
       .reportAt(300, { accuracyM: null })
       .reportAt(300, { accuracyM: -1 })
       .reportAt(300, { accuracyM: 51 })

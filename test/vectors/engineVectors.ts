@@ -18,7 +18,7 @@ function createVectorStep({ fix, state, events }) {
     status: state.status.type,
     progressM: Number(state.progressM.toFixed(2)),
     // Differs as soon as a constant of the model does, even if no event changes.
-    rivalCost: Number((state.tracker?.hypotheses[1]?.cost ?? 0).toFixed(2)),
+    alternativeCost: Number((state.tracker?.hypotheses[1]?.cost ?? 0).toFixed(2)),
     events: events.map(describeEvent),
   };
 }

@@ -1,4 +1,4 @@
-// Finds the athlete from one fix: on joining the route, after a leap and after a relocation.
+// Finds the athlete from one fix: on joining the route, after a jump and after a relocation.
 import { getDistanceM } from '@/src/route/geo';
 import { getPoint, type Route } from '@/src/route/route';
 
@@ -16,11 +16,11 @@ const START_AREA_RADIUS_M = 500;
 const MAX_CLOSING_STRETCH_M = 750;
 /** A lap ends where the route returns to within this radius of the start. */
 const LAP_LINE_RADIUS_M = 50;
-/** A stated start that is further than this from every fit is disregarded. */
+/** A stated start that is further than this from every matching pass is disregarded. */
 const MAX_START_ERROR_M = 2000;
-/** A fit within this distance of the expected position rules out the other passes. */
+/** A match within this distance of the expected position rules out the other passes. */
 const CONFIRMATION_RANGE_M = 100;
-/** High enough that one fix can fire a cue, low enough that the direction of travel overrules it. */
+/** High enough for one fix to fire a cue, low enough for the direction of travel to overrule. */
 const OTHER_PASS_COST = 5;
 
 function findNearestPasses(route: Route, fix: UsableFix, toleranceM: number): Candidate[] {
@@ -30,11 +30,11 @@ function findNearestPasses(route: Route, fix: UsableFix, toleranceM: number): Ca
 }
 
 /** The passes that explain `fix` about as well as the nearest one does. */
-export function findFits(route: Route, fix: UsableFix): Candidate[] {
+export function findMatchingPasses(route: Route, fix: UsableFix): Candidate[] {
   return findNearestPasses(route, fix, ROAD_WIDTH_M + fix.accuracyM);
 }
 
-/** True if `fix` is near the start and fits only later parts of the route that lead past it. */
+/** True if `fix` is near the start and matches only later parts of the route that lead past it. */
 export function isBeforeStart(route: Route, fix: UsableFix): boolean {
   const start = getPoint(route, 0);
   const startOffsetM = getDistanceM(start, fix);
@@ -50,26 +50,29 @@ export function isBeforeStart(route: Route, fix: UsableFix): boolean {
   const isBesideStartLine = ({ distanceM }: Candidate) =>
     startOffsetM <= MAX_OFFSET_M && distanceM > MAX_CLOSING_STRETCH_M;
   // No allowance for accuracy: a poor fix is no evidence that the athlete has left the pen.
-  const fits = findNearestPasses(route, fix, ROAD_WIDTH_M);
-  return fits.length > 0 && fits.every((fit) => isClosingStretch(fit) || isBesideStartLine(fit));
+  const matchingPasses = findNearestPasses(route, fix, ROAD_WIDTH_M);
+  return (
+    matchingPasses.length > 0 &&
+    matchingPasses.every((pass) => isClosingStretch(pass) || isBesideStartLine(pass))
+  );
 }
 
-/** `statedM` if a fit supports it, and otherwise 0, which selects the earliest pass. */
-export function resolveStartM(statedM: number, fits: readonly Candidate[]): number {
-  const isSupported = fits.some(
+/** `statedM` if a matching pass supports it, and otherwise 0, which selects the earliest pass. */
+export function resolveStartM(statedM: number, matchingPasses: readonly Candidate[]): number {
+  const isSupported = matchingPasses.some(
     ({ distanceM }) => Math.abs(distanceM - statedM) <= MAX_START_ERROR_M,
   );
   return isSupported ? statedM : 0;
 }
 
-/** Ranks `fits`, which must not be empty, by their distance along the route from `expectedM`. */
+/** Ranks the non-empty `matchingPasses` by their distance along the route from `expectedM`. */
 export function createHypotheses(
-  fits: readonly Candidate[],
+  matchingPasses: readonly Candidate[],
   expectedM: number,
   joinedAtM: number | null,
 ): Hypothesis[] {
   const getErrorM = ({ distanceM }: Candidate) => getJumpLengthM(distanceM - expectedM);
-  const ranked = [...fits].sort((a, b) => getErrorM(a) - getErrorM(b));
+  const ranked = [...matchingPasses].sort((a, b) => getErrorM(a) - getErrorM(b));
   const retained = getErrorM(ranked[0]) <= CONFIRMATION_RANGE_M ? [ranked[0]] : ranked;
   return retained.map(({ distanceM, offsetM }, rank) => ({
     distanceM,

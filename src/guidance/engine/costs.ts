@@ -18,7 +18,7 @@ const STOP_COST = 3;
 const REVERSAL_COST = 4;
 /** `REVERSAL_COST` accrues over this distance, so that jitter pays little of it. */
 const REVERSAL_DISTANCE_M = 15;
-/** Going back for a dropped glove must stay cheaper than a jump to the opposite leg. */
+/** A short backtrack must stay cheaper than a jump to the opposite leg. */
 const BACKTRACK_COST_PER_M = 0.035;
 /** An athlete who goes back further than this has more likely turned early. */
 const MAX_BACKTRACK_M = 200;

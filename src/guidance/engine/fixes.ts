@@ -1,4 +1,5 @@
-import { type Coordinate, getDistanceM } from '@/src/route/geo';
+import { getDistanceM } from '@/src/route/geo';
+import type { LocationFix } from '@/src/services/location';
 
 import type { EngineState, UsableFix } from './state';
 
@@ -8,21 +9,15 @@ const MAX_SPEED_MPS = 30;
 /** Displacement between consecutive fixes that noise alone can cause. */
 const MAX_JITTER_M = 30;
 /** A shorter displacement, such as the return from an accepted spike, is left to the tracker. */
-const MIN_LEAP_M = 150;
+const MIN_REACQUISITION_DISTANCE_M = 150;
 
-export interface Fix extends Coordinate {
-  readonly timeMs: number;
-  /** Horizontal accuracy. Platforms report an unknown one as null, zero or a negative number. */
-  readonly accuracyM: number | null;
-}
-
-export function toUsableFix({ timeMs, lat, lon, accuracyM }: Fix): UsableFix | null {
+export function toUsableFix({ timeMs, lat, lon, accuracyM }: LocationFix): UsableFix | null {
   const isAccurate = accuracyM !== null && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
   const isValid = Number.isFinite(timeMs) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
   return isAccurate && isValid ? { timeMs, lat, lon, accuracyM } : null;
 }
 
-export function isUsableFix(fix: Fix): boolean {
+export function isUsableFix(fix: LocationFix): boolean {
   return toUsableFix(fix) !== null;
 }
 
@@ -45,7 +40,8 @@ export function countOutliers(state: EngineState, fix: UsableFix): number {
   const agreesWithLastOutlier =
     outlierCount > 0 &&
     isReachable(lastFix, fix) &&
-    getDistanceM(lastAcceptedFix, fix) > Math.max(MIN_LEAP_M, getDistanceM(lastFix, fix));
+    getDistanceM(lastAcceptedFix, fix) >
+      Math.max(MIN_REACQUISITION_DISTANCE_M, getDistanceM(lastFix, fix));
   if (agreesWithLastOutlier) return outlierCount + 1;
   return isReachable(lastAcceptedFix, fix) ? 0 : 1;
 }

@@ -1,6 +1,6 @@
 export type { Course } from './course';
 export { getCueOutcome, markCuePassed } from './cueRecords';
 export type { EngineEvent } from './events';
-export { type Fix, isUsableFix } from './fixes';
+export { isUsableFix } from './fixes';
 export { createEngineState, type EngineState, engineStateSchema } from './state';
 export { getSpeedMps, relocate, resumeAfterPause, step, stepBatch } from './step';

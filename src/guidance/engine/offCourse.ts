@@ -20,7 +20,7 @@ export function updateOffCourse(route: Route, previous: EngineState, fix: Usable
 
   if (state.status.type === 'on_course' && offRouteCount >= OFF_COURSE_FIX_COUNT) {
     return {
-      state: { ...state, status: { type: 'off_course', sinceMs: timeMs } },
+      state: { ...state, status: { type: 'off_course' } },
       events: [{ type: 'off_course', timeMs }],
     };
   }

@@ -3,7 +3,7 @@ import type { Route } from '@/src/route/route';
 
 import {
   createHypotheses,
-  findFits,
+  findMatchingPasses,
   isBeforeStart,
   resolveStartM,
   START_ZONE_M,
@@ -14,13 +14,15 @@ import type { EngineState, Tracker, UsableFix } from './state';
 import { createTracker, getMinPlausibleDistanceM, updateTracker } from './tracker';
 
 /** This many outliers that agree with each other are a real change of position. */
-const LEAP_FIX_COUNT = 5;
+const REACQUISITION_FIX_COUNT = 5;
 /** Between two updates of the tracker, progress follows the fix up to this far along the route. */
 const PROJECTION_RANGE_M = 24;
-/** A rival less than this far behind the best hypothesis delays no event. */
-const RIVAL_TOLERANCE_M = 40;
+/** An alternative less than this far behind the best hypothesis delays no event. */
+const ALTERNATIVE_TOLERANCE_M = 40;
 /** Progress up to this distance is noise: the athlete has not yet crossed the start line. */
 const START_LINE_M = 5;
+/** An athlete in the start zone who averages less than a slow walk is still waiting to start. */
+const MIN_STARTING_SPEED_MPS = 0.5;
 /** Too short to get from the start zone to a closing stretch, even on a track. */
 const SHORT_GAP_S = 5;
 /** An athlete who resumes within this radius of where they paused has not run a lap meanwhile. */
@@ -54,6 +56,14 @@ function waitBeforeStart(state: EngineState): ProgressUpdate {
   };
 }
 
+/** The real start line can lie some way past the route's first point. */
+function isWaitingToStart(state: EngineState, progressM: number, timeMs: number): boolean {
+  if (progressM > START_ZONE_M) return false;
+  if (state.startCrossedAtMs === null || progressM <= START_LINE_M) return true;
+  const elapsedS = (timeMs - state.startCrossedAtMs) / 1000;
+  return progressM - state.startProgressM < MIN_STARTING_SPEED_MPS * elapsedS;
+}
+
 function applyTracker(
   route: Route,
   state: EngineState,
@@ -70,32 +80,33 @@ function applyTracker(
   if (best.offsetM === null || offsetM > MAX_OFFSET_M) {
     return { state: { ...state, tracker }, confirmedM: null };
   }
-  const isAtStart = progressM <= (state.startCrossedAtMs === null ? START_ZONE_M : START_LINE_M);
+  const isWaiting = isWaitingToStart(state, progressM, fix.timeMs);
   return {
     state: {
       ...state,
       status: state.joinedAtM === null ? { type: 'on_course' } : state.status,
       progressM,
       joinedAtM: best.minDistanceM,
-      startCrossedAtMs: isAtStart ? fix.timeMs : state.startCrossedAtMs,
+      startCrossedAtMs: isWaiting ? fix.timeMs : state.startCrossedAtMs,
+      startProgressM: isWaiting ? progressM : state.startProgressM,
       tracker,
     },
-    confirmedM: Math.min(progressM, getMinPlausibleDistanceM(tracker) + RIVAL_TOLERANCE_M),
+    confirmedM: Math.min(progressM, getMinPlausibleDistanceM(tracker) + ALTERNATIVE_TOLERANCE_M),
   };
 }
 
 function acquirePosition(route: Route, state: EngineState, fix: UsableFix): ProgressUpdate {
   const hasJoined = state.joinedAtM !== null;
-  const fits = findFits(route, fix);
-  if (fits.length === 0) {
+  const matchingPasses = findMatchingPasses(route, fix);
+  if (matchingPasses.length === 0) {
     return {
       state: hasJoined ? state : { ...state, status: { type: 'off_route_before_joining' } },
       confirmedM: null,
     };
   }
-  const expectedM = hasJoined ? state.progressM : resolveStartM(state.progressM, fits);
+  const expectedM = hasJoined ? state.progressM : resolveStartM(state.progressM, matchingPasses);
   if (expectedM <= START_ZONE_M && isBeforeStart(route, fix)) return waitBeforeStart(state);
-  const hypotheses = createHypotheses(fits, expectedM, state.joinedAtM);
+  const hypotheses = createHypotheses(matchingPasses, expectedM, state.joinedAtM);
   return applyTracker(route, state, fix, createTracker(hypotheses, fix));
 }
 
@@ -114,11 +125,11 @@ function trackPosition(
 
 export function updateProgress(route: Route, state: EngineState, fix: UsableFix): ProgressUpdate {
   const outlierCount = countOutliers(state, fix);
-  const isLeap = outlierCount >= LEAP_FIX_COUNT;
-  if (outlierCount > 0 && !isLeap) {
+  const shouldReacquire = outlierCount >= REACQUISITION_FIX_COUNT;
+  if (outlierCount > 0 && !shouldReacquire) {
     return { state: { ...state, lastFix: fix, outlierCount }, confirmedM: null };
   }
-  const tracker = isLeap ? null : state.tracker;
+  const tracker = shouldReacquire ? null : state.tracker;
   const accepted = { ...state, lastFix: fix, lastAcceptedFix: fix, outlierCount: 0, tracker };
   return trackPosition(route, accepted, fix, getGapS(state, fix));
 }

@@ -12,7 +12,7 @@ const statusSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('before_start') }),
   z.object({ type: z.literal('off_route_before_joining') }),
   z.object({ type: z.literal('on_course') }),
-  z.object({ type: z.literal('off_course'), sinceMs: z.number() }),
+  z.object({ type: z.literal('off_course') }),
   z.object({ type: z.literal('finished'), finishedAtMs: z.number() }),
 ]);
 
@@ -54,6 +54,8 @@ export const engineStateSchema = z.object({
   joinedAtM: z.number().nullable(),
   /** Time of the last fix at the start line. Null if the athlete joined mid-course. */
   startCrossedAtMs: z.number().nullable(),
+  /** The progress at `startCrossedAtMs`. */
+  startProgressM: z.number(),
   /** Keyed by cue id, so that cues can be edited during a session. */
   cueRecords: z.record(z.string(), cueRecordSchema),
   /** Time of Start or of the last Resume. Earlier fixes are ignored. */
@@ -87,6 +89,7 @@ export function createEngineState({ startedAtMs, startM = 0 }: StartOptions): En
     progressM: startM,
     joinedAtM: null,
     startCrossedAtMs: null,
+    startProgressM: 0,
     cueRecords: {},
     activeSinceMs: startedAtMs,
     lastFix: null,

@@ -1,7 +1,9 @@
+import type { LocationFix } from '@/src/services/location';
+
 import type { Course } from './course';
 import type { EngineEvent, StepResult } from './events';
 import { updateFinish } from './finish';
-import { type Fix, isNewFix, isUsableFix, toUsableFix } from './fixes';
+import { isNewFix, isUsableFix, toUsableFix } from './fixes';
 import { updateOffCourse } from './offCourse';
 import { updateProgress } from './progress';
 import type { EngineState } from './state';
@@ -9,7 +11,7 @@ import { getLearnedSpeedMps } from './tracker';
 import { triggerCues } from './triggers';
 
 /** Processes one fix. Returns `state` itself if the fix is ignored. */
-export function step(course: Course, state: EngineState, reportedFix: Fix): StepResult {
+export function step(course: Course, state: EngineState, reportedFix: LocationFix): StepResult {
   const fix = toUsableFix(reportedFix);
   if (!fix || !isNewFix(state, fix) || state.status.type === 'finished')
     return { state, events: [] };
@@ -28,7 +30,7 @@ export function step(course: Course, state: EngineState, reportedFix: Fix): Step
 export function stepBatch(
   course: Course,
   initialState: EngineState,
-  fixes: readonly Fix[],
+  fixes: readonly LocationFix[],
 ): StepResult {
   let state = initialState;
   const events: EngineEvent[] = [];
@@ -42,7 +44,14 @@ export function stepBatch(
 
 /** Discards the tracked position. The next fix selects the pass nearest to `distanceM`. */
 export function relocate(state: EngineState, distanceM: number): EngineState {
-  return { ...state, progressM: distanceM, tracker: null, lastAcceptedFix: null };
+  const { joinedAtM, progressM } = state;
+  const relocated = { ...state, progressM: distanceM, tracker: null, lastAcceptedFix: null };
+  const correctionM = distanceM - progressM;
+  // A correction longer than the distance tracked so far means that the join itself was wrong.
+  if (joinedAtM !== null && correctionM > progressM - joinedAtM) {
+    return { ...relocated, joinedAtM: joinedAtM + correctionM, startCrossedAtMs: null };
+  }
+  return relocated;
 }
 
 /** Ignores fixes from before `resumedAtMs`, and marks the gap up to it as a pause. */

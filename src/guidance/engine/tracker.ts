@@ -19,8 +19,8 @@ const DEPARTURE_COST = 8;
 /** Off the route, time alone causes an update, so that a stationary athlete is found again. */
 const UNMATCHED_UPDATE_INTERVAL_S = 15;
 /** Hysteresis, paid for each update: a lap that is drawn slightly closer must never take over. */
-const RIVAL_COST = 0.3;
-/** A rival that costs less than this, about one seventh as likely as the best, is plausible. */
+const HYPOTHESIS_SWITCH_COST = 0.3;
+/** A hypothesis below this cost, about one seventh as likely as the best, is plausible. */
 const PLAUSIBLE_COST = 2;
 const MAX_HYPOTHESIS_COUNT = 6;
 /** Time constant of the learned speed: about the length of a long tunnel. */
@@ -83,7 +83,7 @@ function extendToPass(
         ? getDistanceM(getPositionAt(route, parent.distanceM), getPositionAt(route, pass.distanceM))
         : movement.directM;
     const transitionCost = getTransitionCost(parent, pass, { ...movement, directM });
-    return parent.cost + transitionCost + (rank === 0 ? 0 : RIVAL_COST);
+    return parent.cost + transitionCost + (rank === 0 ? 0 : HYPOTHESIS_SWITCH_COST);
   });
   const cost = Math.min(...costs);
   const parent = parents[costs.indexOf(cost)];

@@ -61,7 +61,7 @@ describe('outliers', () => {
   });
 });
 
-describe('a leap slow enough to be possible', () => {
+describe('a jump slow enough to be possible', () => {
   it.each([1, 60])('is followed within five fixes that are %d s apart', (intervalS) => {
     const outing = new Outing(route, cues, { intervalS }).travel(0, 240).skipTime(200);
     expect(outing.reportAt(5000, { fixCount: 5 }).eventLabels).toEqual(['passed 500', 'cue 5000']);

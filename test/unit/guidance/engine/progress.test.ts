@@ -91,6 +91,22 @@ describe('relocate', () => {
     expect(outing.travel(300, 400).state.progressM).toBeCloseTo(1600, 0);
   });
 
+  it('moves the join to the later lap on which the athlete really began', () => {
+    const outing = new Outing(track, buildCues(track, [600])).travel(0, 300);
+    outing.state = relocate(outing.state, 1100);
+    outing.travel(1100, 1150);
+    expect(outing.state).toMatchObject({
+      joinedAtM: expect.closeTo(800, 0),
+      startCrossedAtMs: null,
+    });
+    expect(outing.events).toMatchObject([{ type: 'passed', isBeforeJoin: true }]);
+  });
+
+  it('keeps the start time when it adds one lost lap', () => {
+    const { state } = new Outing(track, []).travel(0, 900);
+    expect(relocate(state, 1300).startCrossedAtMs).toBe(state.startCrossedAtMs);
+  });
+
   it('repeats no cue after a move back', () => {
     const outing = new Outing(track, buildCues(track, [600])).travel(0, 900);
     outing.state = relocate(outing.state, 500);

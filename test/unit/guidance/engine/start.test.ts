@@ -86,6 +86,18 @@ describe('startCrossedAtMs', () => {
     expect(outing.travel(8, 3200).state.startCrossedAtMs).toBe(departureMs);
   });
 
+  it.each([8, 40, 85])('excludes a noisy wait %d m past the first point', (penM) => {
+    const outing = new Outing(straight, [], { noiseM: 8 }).reportAt(penM, { fixCount: 900 });
+    const departureMs = outing.timeMs;
+    const { startCrossedAtMs } = outing.travel(penM, 500).state;
+    expect(Math.abs(startCrossedAtMs - departureMs)).toBeLessThan(30_000);
+  });
+
+  it('does not advance during a slow walk from the line', () => {
+    const { state } = new Outing(straight, [], { speedMps: 0.8 }).travel(20, 300);
+    expect(state.startCrossedAtMs).toBe(1000);
+  });
+
   it('is null after joining mid-course', () => {
     expect(new Outing(straight, []).travel(5000, 5200).state.startCrossedAtMs).toBeNull();
   });
