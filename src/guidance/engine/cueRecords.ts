@@ -2,7 +2,7 @@ import type { EngineCue } from './course';
 import type { CueEvent } from './events';
 import type { CueRecord, EngineState } from './state';
 
-type CueOutcome =
+export type CueOutcome =
   { readonly type: 'pending' } | { readonly type: 'fired' | 'passed'; readonly timeMs: number };
 
 export function getCueRecord(state: EngineState, cueId: string): CueRecord {

@@ -1,6 +1,6 @@
 export type { Course } from './course';
-export { getCueOutcome, markCuePassed } from './cueRecords';
+export { type CueOutcome, getCueOutcome, markCuePassed } from './cueRecords';
 export type { EngineEvent } from './events';
 export { isUsableFix } from './fixes';
-export { createEngineState, type EngineState, engineStateSchema } from './state';
+export { createEngineState, type EngineState, engineStateSchema, type EngineStatus } from './state';
 export { getSpeedMps, relocate, resumeAfterPause, step, stepBatch } from './step';

@@ -72,6 +72,7 @@ export const engineStateSchema = z.object({
 });
 
 export type UsableFix = z.infer<typeof usableFixSchema>;
+export type EngineStatus = z.infer<typeof statusSchema>;
 export type Hypothesis = z.infer<typeof hypothesisSchema>;
 export type Tracker = z.infer<typeof trackerSchema>;
 export type CueRecord = z.infer<typeof cueRecordSchema>;
