@@ -37,6 +37,12 @@ function readTarget(project: PrebuildProject, name: string) {
 export function defineIosChecks(project: PrebuildProject): void {
   const phone = readTarget(project, 'Cueline');
 
+  test('adopts the scene life cycle', () => {
+    const sceneManifest = JSON.stringify(phone.infoPlist.UIApplicationSceneManifest);
+    assert.match(sceneManifest, /EXExpoAppSceneDelegate/);
+    assert.doesNotMatch(project.readText('ios/Cueline/AppDelegate.swift'), /startReactNative/);
+  });
+
   test('runs in the background only for location and speech', () => {
     assert.deepEqual(phone.infoPlist.UIBackgroundModes, ['audio', 'location']);
   });
