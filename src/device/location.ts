@@ -25,6 +25,12 @@ const UPDATE_OPTIONS: LocationOptions = {
   timeInterval: 1000,
 };
 
+const WATCH_OPTIONS: LocationOptions = {
+  ...UPDATE_OPTIONS,
+  // Android would prompt for network location, and reject on a refusal even though GPS works.
+  mayShowUserSettingsDialog: false,
+};
+
 const TASK_OPTIONS: LocationTaskOptions = {
   ...UPDATE_OPTIONS,
   activityType: ActivityType.Fitness,
@@ -62,6 +68,11 @@ async function stopUpdates(): Promise<void> {
   if (await hasStartedLocationUpdatesAsync(TASK_NAME)) await stopLocationUpdatesAsync(TASK_NAME);
 }
 
+/** iOS ends a watch at its first error, so the next `startUpdates` call must replace it. */
+function handleWatchError(): void {
+  activeMode = null;
+}
+
 async function startUpdates(mode: TrackingMode): Promise<void> {
   // Registering the task again would repost the foreground service's notification.
   if (mode === activeMode) return;
@@ -72,8 +83,10 @@ async function startUpdates(mode: TrackingMode): Promise<void> {
     foregroundSubscription = null;
   } else {
     await stopUpdates();
-    foregroundSubscription = await watchPositionAsync(UPDATE_OPTIONS, (location) =>
-      emitLocations([location]),
+    foregroundSubscription = await watchPositionAsync(
+      WATCH_OPTIONS,
+      (location) => emitLocations([location]),
+      handleWatchError,
     );
   }
   activeMode = mode;
