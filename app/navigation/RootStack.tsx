@@ -61,7 +61,8 @@ export function RootStack() {
       <Stack.Screen
         name="Guidance"
         component={GuidanceScreen}
-        options={{ presentation: 'fullScreenModal' }}
+        // Pushed, not presented: iOS would show every screen opened above a modal as a sheet.
+        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
       />
     </Stack.Navigator>
   );

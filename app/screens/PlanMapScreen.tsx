@@ -18,6 +18,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useServices } from '@/hooks/useRuntime';
 import { findClimbs } from '@/src/route/climbs';
 import { spacing } from '@/src/theme';
+import { useIsGuiding } from '@/hooks/useGuidance';
 
 const PROFILE_HEIGHTS = { compact: 124, regular: 172, wide: 260 };
 
@@ -26,6 +27,7 @@ export function PlanMapScreen({ plan, route }: LoadedPlan) {
   const { RouteMapView } = useServices();
   const { size, onLayout } = useLayoutSize();
   const { cursor, viewport } = usePlanCursor(route);
+  const isGuiding = useIsGuiding(plan.id);
   const params = { planId: plan.id };
   const { choice, cancelChoice, pickDistances, pickCue, handleMapTap, handleCuesPress } =
     useCuePicking(route, cursor, (target) =>
@@ -69,10 +71,13 @@ export function PlanMapScreen({ plan, route }: LoadedPlan) {
         <PlanActions
           cursor={cursor}
           sizeClass={sizeClass}
+          isGuiding={isGuiding}
           onAddCue={() => pickDistances([cursor.state.getState().distanceM])}
           onAddSeries={() => navigation.navigate('Series', params)}
           onSendToWatch={() => navigation.navigate('SendToWatch', params)}
-          onStartGuidance={() => navigation.navigate('Readiness', params)}
+          onStartGuidance={() =>
+            isGuiding ? navigation.navigate('Guidance') : navigation.navigate('Readiness', params)
+          }
         />
       </View>
       {choice?.type === 'pass' && (

@@ -9,6 +9,10 @@ import { colors } from '@/src/theme';
 
 import type { OverlayName } from './GuidanceOverlay';
 import { QuickAction } from './QuickAction';
+import { useEffect, useState } from 'react';
+
+/** Pause appears where Start or a card's button just was, so a double tap must not reach it. */
+const INPUT_DELAY_MS = 800;
 
 interface GuidanceControlsProps {
   isPaused: boolean;
@@ -25,9 +29,15 @@ export function GuidanceControls({
 }: GuidanceControlsProps) {
   const { t } = useTranslation();
   const { dispatchAction } = useRuntime().guidance;
+  const [acceptsInput, setAcceptsInput] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, !acceptsInput && styles.inert]}>
       <Footer>
         <Row>
           <QuickAction
@@ -74,5 +84,6 @@ export function GuidanceControls({
 
 const styles = StyleSheet.create({
   bar: { borderColor: colors.border, borderTopWidth: 1 },
+  inert: { pointerEvents: 'none' },
   button: { flex: 1, minHeight: 52 },
 });

@@ -47,7 +47,7 @@ export function LiveGuidance({ active }: { active: ActiveSession }) {
           />
         </>
       )}
-      {overlayName && (
+      {overlayName && !cardCue && (
         <GuidanceOverlay
           name={overlayName}
           active={active}

@@ -39,6 +39,8 @@ export function RelocateSheet({ active, onClose }: { active: ActiveSession; onCl
     onClose();
   }
 
+  const submitForm = handleSubmit(({ distanceM }) => relocateTo(distanceM));
+
   return (
     <Sheet title={t('guidance.relocate.title')} onClose={onClose}>
       <ScrollContent>
@@ -47,15 +49,12 @@ export function RelocateSheet({ active, onClose }: { active: ActiveSession; onCl
         <CourseDistanceField
           control={control}
           name="distanceM"
+          onSubmitEditing={submitForm}
           label={t('guidance.relocate.field')}
         />
       </ScrollContent>
       <Footer>
-        <Button
-          label={t('guidance.relocate.confirm')}
-          variant="filled"
-          onPress={handleSubmit(({ distanceM }) => relocateTo(distanceM))}
-        />
+        <Button label={t('guidance.relocate.confirm')} variant="filled" onPress={submitForm} />
       </Footer>
     </Sheet>
   );

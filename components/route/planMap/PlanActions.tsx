@@ -9,13 +9,15 @@ import { Row } from '@/components/ui/Row';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatPosition } from '@/src/plan/positionText';
 import type { RouteCursor } from '@/src/route/cursor';
-import { spacing } from '@/src/theme';
+import { colors, spacing } from '@/src/theme';
 
 import type { SizeClass } from '../sizeClass';
 
 interface PlanActionsProps {
   cursor: RouteCursor;
   sizeClass: SizeClass;
+  /** Whether a session is running on this plan. */
+  isGuiding: boolean;
   onAddCue: () => void;
   onAddSeries: () => void;
   onSendToWatch: () => void;
@@ -25,6 +27,7 @@ interface PlanActionsProps {
 export function PlanActions({
   cursor,
   sizeClass,
+  isGuiding,
   onAddCue,
   onAddSeries,
   onSendToWatch,
@@ -33,6 +36,7 @@ export function PlanActions({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const distance = useStore(cursor.state, (state) => formatPosition(state.distanceM, formatter));
+  const guidanceColor = isGuiding ? colors.success : colors.accent;
   const seriesButton = (
     <IconButton
       label={t('route.actions.addSeries')}
@@ -54,7 +58,8 @@ export function PlanActions({
           onPress={onSendToWatch}
         />
         <Button
-          label={t('route.actions.start')}
+          label={t(isGuiding ? 'route.actions.showGuidance' : 'route.actions.start')}
+          color={guidanceColor}
           variant="filled"
           onPress={onStartGuidance}
           style={styles.flexible}
@@ -83,8 +88,9 @@ export function PlanActions({
           style={styles.flexible}
         />
         <Button
-          label={t('route.actions.startGuidance')}
-          icon="play"
+          label={t(isGuiding ? 'route.actions.showGuidance' : 'route.actions.startGuidance')}
+          color={guidanceColor}
+          icon={isGuiding ? 'navigate' : 'play'}
           variant="filled"
           onPress={onStartGuidance}
           style={styles.flexible}
