@@ -16,6 +16,7 @@ import { colors } from '@/src/theme';
 import { RootStack } from './navigation/RootStack';
 import { navigationRef } from './navigation/routes';
 import { StartupGate } from './StartupGate';
+import { dismissErrorToast } from '@/src/store/toastStore';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -48,6 +49,7 @@ export function App({ runtime }: { runtime: Runtime }) {
                 <NavigationContainer
                   ref={navigationRef}
                   theme={NAVIGATION_THEME}
+                  onStateChange={dismissErrorToast}
                   documentTitle={{ enabled: false }}
                 >
                   <RootStack />

@@ -23,6 +23,7 @@ import { useFormatter } from '@/hooks/useSettings';
 import { saveGoal } from '@/src/plan/pacing/goal';
 import { createSchedule } from '@/src/plan/pacing/schedule';
 import { colors } from '@/src/theme';
+import { useWatch } from 'react-hook-form';
 
 export function GoalScreen({ route: { params } }: ScreenProps<'Goal'>) {
   return (
@@ -36,13 +37,15 @@ function GoalEditor({ plan, route }: LoadedPlan) {
   const { formatDistance } = useFormatter();
   const { control, handleSubmit, isDirty, draftPlan } = useGoalForm(plan);
   const { mutate, isPending, isSuccess } = useEditPlan(plan.id);
+  const startLocalTime = useWatch({ control, name: 'startLocalTime' });
   const isSaving = isPending || isSuccess;
   const schedule = draftPlan && createSchedule(draftPlan, route);
 
   const submitGoal = handleSubmit((goal) =>
     mutate((latestPlan) => saveGoal(latestPlan, route, goal, createId)),
   );
-  const clearGoal = () => mutate((latestPlan) => ({ ...latestPlan, goalTimeS: null }));
+  const clearGoal = () =>
+    mutate((latestPlan) => ({ ...latestPlan, goalTimeS: null, startLocalTime }));
 
   return (
     <Screen>

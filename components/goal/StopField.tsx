@@ -24,7 +24,7 @@ export function StopField({ control, plan }: { control: GoalFormControl; plan: P
       placeholder={getCommonStopS(plan) === null ? t('goal.stopVaries') : '0'}
       hint={t('goal.stopHint')}
       keyboardType="numbers-and-punctuation"
-      returnKeyType="done"
+
       parse={parseMinutes}
       formatValue={(stopS) =>
         t('goal.stopReading', { count, stop: formatExactDuration(stopS, formatter) })

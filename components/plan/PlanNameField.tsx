@@ -11,7 +11,7 @@ export function PlanNameField(props: Omit<TextFieldProps, 'label' | 'error'>) {
     <TextField
       label={t('planEditor.name')}
       error={isValid ? undefined : t('planEditor.nameError', { max: MAX_PLAN_NAME_LENGTH })}
-      returnKeyType="done"
+
       {...props}
     />
   );

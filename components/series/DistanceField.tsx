@@ -20,7 +20,7 @@ export function DistanceField(props: DistanceFieldProps) {
     <ParsedTextField
       unit={distanceSymbol}
       inputMode="decimal"
-      returnKeyType="done"
+
       selectTextOnFocus
       parse={(text) => parseDistance(text, formatter.units)}
       formatValue={(distanceM) => formatExactDistance(distanceM, formatter)}

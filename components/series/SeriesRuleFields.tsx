@@ -33,7 +33,7 @@ export function SeriesRuleFields({ control }: { control: SeriesRuleControl }) {
             label={t('series.every')}
             unit={t('units.symbol.min')}
             keyboardType="numbers-and-punctuation"
-            returnKeyType="done"
+
             selectTextOnFocus
             parse={parseMinutes}
             formatValue={(durationS) => formatExactDuration(durationS, formatter)}

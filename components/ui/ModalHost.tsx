@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { layout } from './layout';
 import { ToastHost } from './ToastHost';
+import { useIsFocused } from '@react-navigation/native';
 
 const BackHandlersContext = createContext<Set<() => void> | null>(null);
 
@@ -21,6 +22,7 @@ const BackHandlersContext = createContext<Set<() => void> | null>(null);
 export function ModalHost({ label, children }: { label: string; children: ReactNode }) {
   const isInsideHost = useContext(BackHandlersContext) !== null;
   const [backHandlers] = useState(() => new Set<() => void>());
+  const isScreenFocused = useIsFocused();
   if (isInsideHost) return children;
 
   const dismissTopOverlay = () => [...backHandlers].at(-1)?.();
@@ -28,6 +30,7 @@ export function ModalHost({ label, children }: { label: string; children: ReactN
   return (
     <Modal
       aria-label={label}
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,4 +1,4 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 
 import { colors, sizes } from '@/src/theme';
 
@@ -26,7 +26,15 @@ export function SwitchRow({
 }: SwitchRowProps) {
   return (
     <Row style={styles.row}>
-      <LabelStack title={label} description={description} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onValueChange(!value)}
+        style={styles.label}
+      >
+        <LabelStack title={label} description={description} />
+      </Pressable>
       <Switch
         aria-label={label}
         value={value}
@@ -40,5 +48,6 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, gap: 12 },
+  row: { gap: 12 },
+  label: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
 });

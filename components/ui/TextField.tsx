@@ -46,6 +46,8 @@ export function TextField({
           aria-label={label}
           accessibilityHint={message ?? unit}
           keyboardAppearance="dark"
+          // iOS number pads have no return key; this adds a Done bar above them.
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.placeholder}
           selectionColor={colors.accent}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { applyOpacity, radii } from '@/src/theme';
@@ -21,11 +21,12 @@ interface StatusRingProps {
 }
 
 export function StatusRing({ icon, color, isSpinning }: StatusRingProps) {
+  const isMotionReduced = useReducedMotion();
   const arcColors = { borderColor: applyOpacity(color, 0.25), borderTopColor: color };
   return (
     <View style={styles.container}>
       {isSpinning ? (
-        <Animated.View style={[styles.ring, arcColors, SPIN_ANIMATION]} />
+        <Animated.View style={[styles.ring, arcColors, !isMotionReduced && SPIN_ANIMATION]} />
       ) : (
         <View style={[styles.ring, { borderColor: color }]} />
       )}

@@ -14,6 +14,20 @@ body {
   background: var(--background);
 }
 
+/* A phone keeps the layout of a covered screen. Without one, a list loses its scroll position. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A mouse cannot drag a row of chips, so it needs the scroll bars that a phone hides. */
+@media (pointer: fine) {
+  #root * {
+    scrollbar-width: thin !important;
+    scrollbar-color: #4a4a4e transparent;
+  }
+}
+
 .workbench {
   position: fixed;
   inset: 0;

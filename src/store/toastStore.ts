@@ -26,3 +26,7 @@ export function showToast(tone: Toast['tone'], message: string): void {
 export function dismissToast(): void {
   toastStore.setState({ toast: null });
 }
+
+export function dismissErrorToast(): void {
+  if (toastStore.getState().toast?.tone === 'error') dismissToast();
+}

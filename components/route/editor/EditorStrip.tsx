@@ -22,7 +22,7 @@ const HEIGHTS = {
   profile: { compact: 104, regular: 132, wide: 240 },
   map: { compact: 156, regular: 220, wide: 360 },
 };
-/** The header and a usable sheet. With less, as above a keyboard, the strip gives way. */
+/** The header and a usable sheet. With less, as above a keyboard, the strip is hidden. */
 const MIN_REMAINING_HEIGHT = 390;
 /** On a longer course the profile starts zoomed in, so that a drag is precise to about 100 m. */
 const MAX_INITIAL_SPAN_M = 30_000;
@@ -45,8 +45,10 @@ export function EditorStrip({ title, route, draft, screenSize }: EditorStripProp
   );
   const viewport = useProfileViewport(route, cursor, initialRange);
 
-  const height = HEIGHTS[mode][getSizeClass(screenSize)];
-  if (screenSize.height - height < MIN_REMAINING_HEIGHT) return null;
+  const sizeClass = getSizeClass(screenSize);
+  const availableHeight = screenSize.height - MIN_REMAINING_HEIGHT;
+  if (availableHeight < HEIGHTS.profile[sizeClass]) return null;
+  const height = Math.min(HEIGHTS[mode][sizeClass], availableHeight);
   const cues = listBackgroundPins(otherCues, placements, activeIndex, kind);
 
   return (

@@ -52,7 +52,7 @@ export function PositionControl({ plan, route, cursor, input }: PositionControlP
           // Unlike a decimal pad, this keyboard also reaches the letters of "km" and "mi".
           keyboardType="numbers-and-punctuation"
           keyboardAppearance="dark"
-          returnKeyType="done"
+
           autoCapitalize="none"
           autoCorrect={false}
           selectTextOnFocus

@@ -3,6 +3,7 @@ import type { Runtime } from '@/src/runtime';
 
 import type { GpsSimulator } from './simulator';
 import { createPlanTrack } from './track';
+import type { ExtractState } from 'zustand';
 
 function findOpenPlanId(): string | null {
   const routes = navigationRef.getRootState()?.routes ?? [];
@@ -12,9 +13,13 @@ function findOpenPlanId(): string | null {
   return planIds.at(-1) ?? null;
 }
 
+function hasWatchSession({ connection }: ExtractState<Runtime['watchSync']['state']>): boolean {
+  return connection.status === 'ready' && Boolean(connection.report?.session);
+}
+
 /** Keeps `gps` on the running session's course, or else on the one that is open in the app. */
 export function connectGpsSimulator(gps: GpsSimulator, runtime: Runtime): void {
-  const { guidance, planRepository, services } = runtime;
+  const { guidance, planRepository, services, watchSync } = runtime;
 
   async function loadCourse(): Promise<void> {
     const { planId } = gps.state.getState();
@@ -38,9 +43,17 @@ export function connectGpsSimulator(gps: GpsSimulator, runtime: Runtime): void {
     if (planId !== null && isIdle) gps.selectPlan(planId);
   });
 
+  watchSync.state.subscribe((state, previousState) => {
+    const hasEnded =
+      hasWatchSession(previousState) &&
+      !hasWatchSession(state) &&
+      state.connection.status === 'ready';
+    if (hasEnded && !guidance.state.getState().active) gps.returnToStart();
+  });
+
   guidance.state.subscribe(({ active, lastEntry }, previousState) => {
     const wasStopped = !active && previousState.active && lastEntry?.endReason !== 'finished';
-    if (wasStopped) gps.returnToStart();
+    if (wasStopped && !hasWatchSession(watchSync.state.getState())) gps.returnToStart();
 
     const isNewSession = active && !previousState.active && !active.session.engine.lastFix;
     if (!isNewSession) return;

@@ -47,7 +47,6 @@ export function createWatchTracker(clock: Clock, gps: GpsSimulator, library: Pla
     const session = getRunningSession();
     if (!session) return;
     state.setState({ session: { ...session, endedAtMs: clock.getNowMs() }, cards: [] });
-    gps.returnToStart();
   }
 
   function announceEvent(
