@@ -11,12 +11,12 @@ import { applyPlanChange } from '@/hooks/usePlans';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { i18n } from '@/src/i18n';
 import type { Runtime } from '@/src/runtime';
+import { dismissErrorToast } from '@/src/store/toastStore';
 import { colors } from '@/src/theme';
 
 import { RootStack } from './navigation/RootStack';
 import { navigationRef } from './navigation/routes';
 import { StartupGate } from './StartupGate';
-import { dismissErrorToast } from '@/src/store/toastStore';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,

@@ -19,7 +19,7 @@ export function useExport(plan: Plan, route: Route) {
   const { exporter } = useServices();
   const context = { plan, route, units: useSettings().units };
 
-  const sharing = useSingleFlightMutation({
+  const shareMutation = useSingleFlightMutation({
     mutationFn(format: 'gpx' | 'pdf') {
       const fileName = createFileName(plan.name, format);
       return format === 'gpx'
@@ -29,7 +29,7 @@ export function useExport(plan: Plan, route: Route) {
     meta: { errorMessage: t('export.failed') },
   });
 
-  const copying = useMutation({
+  const copyMutation = useMutation({
     async mutationFn() {
       const isCopied = await setStringAsync(writeCueSheetMarkdown(context));
       if (!isCopied) throw new Error('setStringAsync resolved to false');
@@ -40,8 +40,8 @@ export function useExport(plan: Plan, route: Route) {
 
   return {
     /** The format whose share sheet is being prepared or is open. Only one sheet can be. */
-    pendingFormat: sharing.isPending ? sharing.variables : null,
-    shareFile: sharing.mutate,
-    copyMarkdown: copying.mutate,
+    pendingFormat: shareMutation.isPending ? shareMutation.variables : null,
+    shareFile: shareMutation.mutate,
+    copyMarkdown: copyMutation.mutate,
   };
 }

@@ -26,8 +26,8 @@ export function useGpxFile() {
 
 /** `useGpxFile` that also reads each file that is handed to the Import screen. */
 export function usePendingGpxFile() {
-  const reading = useGpxFile();
-  const { mutate: readFile } = reading;
+  const readMutation = useGpxFile();
+  const { mutate: readFile } = readMutation;
   const pendingFile = useStore(importStore, (state) => state.pendingFile);
 
   useEffect(() => {
@@ -36,5 +36,5 @@ export function usePendingGpxFile() {
     readFile(pendingFile);
   }, [pendingFile, readFile]);
 
-  return reading;
+  return readMutation;
 }

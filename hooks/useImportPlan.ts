@@ -2,6 +2,7 @@ import { type PortablePlan, restorePlan } from '@/src/export/gpx/planExtension';
 import type { Cue } from '@/src/plan/cue';
 import { replaceCues } from '@/src/plan/cueEdits';
 import { createPlan, type Plan } from '@/src/plan/plan';
+import { getIsoTimestamp } from '@/src/services/clock';
 import type { RouteSource } from '@/src/services/planStore';
 
 import { useRuntime } from './useRuntime';
@@ -18,7 +19,7 @@ export function useImportPlan(source: RouteSource, portablePlan: PortablePlan | 
 
   return useSingleFlightMutation({
     async mutationFn({ name, activity, waypointCues }: ImportChoices) {
-      const createdAt = new Date(clock.getNowMs()).toISOString();
+      const createdAt = getIsoTimestamp(clock);
       const emptyPlan = createPlan(
         { id: createId(), routeId: createId(), name, activity, createdAt },
         source.route,

@@ -3,6 +3,7 @@ import { type QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 import { copyPlan } from '@/src/plan/copyPlan';
 import type { Plan } from '@/src/plan/plan';
 import type { PlanChange, PlanEdit } from '@/src/plan/planRepository';
+import { getIsoTimestamp } from '@/src/services/clock';
 import type { PlanEntry, RouteKey } from '@/src/services/planStore';
 
 import { useRuntime, useServices } from './useRuntime';
@@ -53,7 +54,7 @@ export function useDuplicatePlan() {
         ...(await planStore.readRoute(plan)),
         gpxBytes: await planStore.readGpx(plan),
       };
-      const copy = copyPlan(plan, createId, new Date(clock.getNowMs()).toISOString());
+      const copy = copyPlan(plan, createId, getIsoTimestamp(clock));
       await planRepository.add(copy, source);
       return copy;
     },

@@ -14,7 +14,7 @@ export function useStartup() {
     staleTime: 'static',
     async queryFn() {
       await Promise.all([restoreRuntime(runtime), loadAsync(Ionicons.font)]);
-      // Leftovers only take up space, so their cleanup neither delays nor fails the launch.
+      // Orphaned files only use space, so cleanup neither delays nor fails the launch.
       void Promise.allSettled([
         runtime.services.planStore.deleteOrphanedFiles(),
         runtime.services.exporter.deleteAllExports(),

@@ -16,12 +16,14 @@ export interface Viewport<Value> {
   readonly commitGesture: (value: Value) => void;
 }
 
-/** Starts at `home`, and returns to it whenever its fields change. */
-export function useViewport<Value extends Record<string, number>>(home: Value): Viewport<Value> {
-  const live = useSharedValue(home);
-  const [drawn, setDrawn] = useState(home);
+/** Starts at `defaultValue`, and returns to it whenever its fields change. */
+export function useViewport<Value extends Record<string, number>>(
+  defaultValue: Value,
+): Viewport<Value> {
+  const live = useSharedValue(defaultValue);
+  const [drawn, setDrawn] = useState(defaultValue);
   const [target, setTarget] = useState<Value | null>(null);
-  const [lastHome, setLastHome] = useState(home);
+  const [previousDefault, setPreviousDefault] = useState(defaultValue);
 
   function animateTo(value: Value) {
     setDrawn(value);
@@ -29,9 +31,9 @@ export function useViewport<Value extends Record<string, number>>(home: Value): 
     setTarget({ ...value });
   }
 
-  if (!shallow(home, lastHome)) {
-    setLastHome(home);
-    animateTo(home);
+  if (!shallow(defaultValue, previousDefault)) {
+    setPreviousDefault(defaultValue);
+    animateTo(defaultValue);
   }
 
   useEffect(() => {

@@ -32,7 +32,11 @@ export function useWaypointSelection(
   return {
     candidates,
     capacity,
-    selectedCandidates,
+    pins: selectedCandidates.map(({ id, content, distanceFromStartM }) => ({
+      ...content,
+      id,
+      distanceFromStartM,
+    })),
     selectedCount: selectedIds.size,
     isFull: selectedIds.size === capacity,
     isDirty: candidates.some(({ id }) => selectedIds.has(id) !== initialIds.has(id)),

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -23,7 +24,6 @@ import { useFormatter } from '@/hooks/useSettings';
 import { saveGoal } from '@/src/plan/pacing/goal';
 import { createSchedule } from '@/src/plan/pacing/schedule';
 import { colors } from '@/src/theme';
-import { useWatch } from 'react-hook-form';
 
 export function GoalScreen({ route: { params } }: ScreenProps<'Goal'>) {
   return (

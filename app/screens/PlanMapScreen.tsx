@@ -14,11 +14,11 @@ import { usePlanCursor } from '@/components/route/planMap/usePlanCursor';
 import { ProfileControls } from '@/components/route/profile/ProfileControls';
 import { getSizeClass } from '@/components/route/sizeClass';
 import { layout } from '@/components/ui/layout';
+import { useIsGuiding } from '@/hooks/useGuidance';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useServices } from '@/hooks/useRuntime';
 import { findClimbs } from '@/src/route/climbs';
 import { spacing } from '@/src/theme';
-import { useIsGuiding } from '@/hooks/useGuidance';
 
 const PROFILE_HEIGHTS = { compact: 124, regular: 172, wide: 260 };
 

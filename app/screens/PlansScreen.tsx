@@ -12,9 +12,9 @@ import { LargeHeader } from '@/components/ui/LargeHeader';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useAddSamplePlan } from '@/hooks/useAddSamplePlan';
 import { useStartImport } from '@/hooks/useIncomingFiles';
 import { usePlanEntries } from '@/hooks/usePlans';
-import { useAddSamplePlan } from '@/hooks/useSamplePlan';
 import { spacing } from '@/src/theme';
 
 export function PlansScreen() {

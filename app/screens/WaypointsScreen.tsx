@@ -44,10 +44,6 @@ function WaypointPicker({ plan, route, waypoints }: LoadedPlan) {
   const selection = useWaypointSelection(route, waypoints, plan.cues);
   const { planRepository } = useRuntime();
   const count = selection.selectedCount;
-  const pins = selection.selectedCandidates.map((candidate) => ({
-    ...candidate,
-    ...candidate.content,
-  }));
 
   const {
     mutate: addCues,
@@ -65,7 +61,7 @@ function WaypointPicker({ plan, route, waypoints }: LoadedPlan) {
     <>
       <WaypointChecklist
         selection={selection}
-        header={<ElevationProfile route={route} cues={pins} />}
+        header={<ElevationProfile route={route} cues={selection.pins} />}
       />
       <Footer>
         <Button

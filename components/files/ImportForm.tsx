@@ -32,11 +32,6 @@ export function ImportForm({ file, onSaved }: ImportFormProps) {
   const [activity, setActivity] = useState(defaults.activity);
   // The waypoints of a Cueline export are its cues, which the extension already restores.
   const selection = useWaypointSelection(file.route, portablePlan ? [] : file.waypoints);
-  const waypointPins = selection.selectedCandidates.map(({ id, content, distanceFromStartM }) => ({
-    ...content,
-    id,
-    distanceFromStartM,
-  }));
   const {
     mutate: savePlan,
     isPending: isSaving,
@@ -56,7 +51,7 @@ export function ImportForm({ file, onSaved }: ImportFormProps) {
         header={
           <>
             <PlanExtensionNotice status={extension.status} />
-            <RoutePreview document={file} cues={portablePlan?.cues ?? waypointPins} />
+            <RoutePreview document={file} cues={portablePlan?.cues ?? selection.pins} />
             <PlanNameField value={nameText} onChangeText={setNameText} />
             <ActivityPicker value={activity} onChange={setActivity} />
           </>

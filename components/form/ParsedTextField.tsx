@@ -1,8 +1,9 @@
 import { type Control, type FieldPathByValue, type FieldValues, useWatch } from 'react-hook-form';
 
-import { FormTextField } from '@/components/ui/FormTextField';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import type { TextParser } from '@/src/plan/units/parseResult';
+
+import { FormTextField } from './FormTextField';
 
 interface ParsedTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;

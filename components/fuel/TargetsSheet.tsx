@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/cue/form/FieldRow';
-import { QuantityInput } from '@/components/cue/form/QuantityInput';
+import { FieldRow } from '@/components/form/FieldRow';
+import { QuantityInput } from '@/components/form/QuantityInput';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { ScrollContent } from '@/components/ui/ScrollContent';

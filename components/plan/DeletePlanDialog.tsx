@@ -18,7 +18,6 @@ export function DeletePlanDialog({ planId, planName, onConfirm, onCancel }: Dele
       title={t('plans.delete.title', { name: planName })}
       message={t(isGuiding ? 'plans.delete.messageWhileGuiding' : 'plans.delete.message')}
       confirmLabel={t('common.delete')}
-      isDestructive
       onConfirm={onConfirm}
       onCancel={onCancel}
     />

@@ -14,7 +14,7 @@ import { cueKindColors } from '@/src/theme';
 const HEIGHT = 48;
 const DOT_RADIUS = 4;
 
-type ThumbnailPlan = RouteThumbnail & { cues: readonly PinnedCue[] };
+export type ThumbnailPlan = RouteThumbnail & { cues: readonly PinnedCue[] };
 
 export function ProfileThumbnail({ plan }: { plan: ThumbnailPlan }) {
   const { size, onLayout } = useLayoutSize();

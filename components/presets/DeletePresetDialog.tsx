@@ -18,7 +18,6 @@ export function DeletePresetDialog({ preset, onDeleted, onCancel }: DeletePreset
       title={t('presets.confirmDelete.title', { title: preset.content.title })}
       message={t('presets.confirmDelete.message')}
       confirmLabel={t('common.delete')}
-      isDestructive
       onConfirm={() => mutate(preset.id, { onSuccess: onDeleted })}
       onCancel={onCancel}
     />

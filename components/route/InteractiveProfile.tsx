@@ -10,7 +10,7 @@ import { ProfileTouchSurface } from './profile/ProfileTouchSurface';
 
 interface InteractiveProfileProps extends Omit<ProfileChartProps, 'children' | 'doneM'> {
   cursor: RouteCursor;
-  /** Rides on top of the cursor's line. */
+  /** Rendered above the cursor's line. */
   cursorPin?: ReactNode;
   onTap: (distanceM: number) => void;
 }

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DistanceField } from '@/components/form/DistanceField';
 import { ParsedTextField } from '@/components/form/ParsedTextField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -11,8 +12,6 @@ import type { SeriesRuleControl } from '@/hooks/useSeriesRuleForm';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatExactDuration } from '@/src/plan/units/formatInput';
 import { parseMinutes } from '@/src/plan/units/parseTime';
-
-import { DistanceField } from './DistanceField';
 
 const INTERVAL_TYPES = ['distance', 'time'] as const;
 
@@ -25,7 +24,12 @@ export function SeriesRuleFields({ control }: { control: SeriesRuleControl }) {
     <>
       <Row style={styles.row}>
         {intervalType === 'distance' ? (
-          <DistanceField control={control} name="distance" label={t('series.every')} />
+          <DistanceField
+            style={layout.fill}
+            control={control}
+            name="distance"
+            label={t('series.every')}
+          />
         ) : (
           <ParsedTextField
             control={control}
@@ -53,12 +57,14 @@ export function SeriesRuleFields({ control }: { control: SeriesRuleControl }) {
       </Row>
       <Row style={styles.row}>
         <DistanceField
+          style={layout.fill}
           control={control}
           name="from"
           label={t('series.from')}
           placeholder={t('timeline.start')}
         />
         <DistanceField
+          style={layout.fill}
           control={control}
           name="to"
           label={t('series.to')}

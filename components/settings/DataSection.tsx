@@ -41,7 +41,6 @@ export function DataSection({ onOpenPrivacy }: { onOpenPrivacy: () => void }) {
           title={t('settings.deleteAll.title')}
           message={t('settings.deleteAll.message')}
           confirmLabel={t('settings.deleteAll.confirm')}
-          isDestructive
           onConfirm={handleConfirm}
           onCancel={() => setIsConfirming(false)}
         />

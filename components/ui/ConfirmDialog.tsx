@@ -14,18 +14,17 @@ interface ConfirmDialogProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** Shown while mounted. */
+/** Confirms a destructive action. Shown while mounted. */
 export function ConfirmDialog({
   title,
   message,
   confirmLabel,
   cancelLabel,
-  isDestructive = false,
+
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -40,12 +39,7 @@ export function ConfirmDialog({
             </Text>
             <Text color={colors.muted}>{message}</Text>
           </ScrollView>
-          <Button
-            label={confirmLabel}
-            variant="filled"
-            color={isDestructive ? colors.danger : colors.accent}
-            onPress={onConfirm}
-          />
+          <Button label={confirmLabel} variant="filled" color={colors.danger} onPress={onConfirm} />
           <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
         </Card>
       </Overlay>

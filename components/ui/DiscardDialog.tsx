@@ -15,7 +15,6 @@ export function DiscardDialog({ onDiscard, onCancel }: DiscardDialogProps) {
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
-      isDestructive
       onConfirm={onDiscard}
       onCancel={onCancel}
     />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   type ReactNode,
@@ -11,7 +12,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { layout } from './layout';
 import { ToastHost } from './ToastHost';
-import { useIsFocused } from '@react-navigation/native';
 
 const BackHandlersContext = createContext<Set<() => void> | null>(null);
 

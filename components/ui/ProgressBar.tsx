@@ -7,10 +7,9 @@ interface ProgressBarProps {
   label: string;
   /** In [0, 1]. */
   fraction: number;
-  color?: string;
 }
 
-export function ProgressBar({ label, fraction, color = colors.accent }: ProgressBarProps) {
+export function ProgressBar({ label, fraction }: ProgressBarProps) {
   const percent = clamp(fraction, 0, 1) * 100;
   return (
     <View
@@ -22,7 +21,7 @@ export function ProgressBar({ label, fraction, color = colors.accent }: Progress
       aria-valuenow={Math.round(percent)}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: color }]} />
+      <View style={[styles.bar, { width: `${percent}%` }]} />
     </View>
   );
 }
@@ -34,5 +33,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
     borderRadius: radii.pill,
   },
-  bar: { height: '100%', borderRadius: radii.pill },
+  bar: { height: '100%', backgroundColor: colors.accent, borderRadius: radii.pill },
 });

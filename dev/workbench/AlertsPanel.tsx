@@ -2,8 +2,9 @@ import { format } from 'date-fns';
 import { useStore } from 'zustand';
 
 import type { DevEnvironment } from '../environment';
-import { Panel, SegmentedControl } from './controls';
 import type { AlertLogEntry } from '../standIns/alerts';
+
+import { Panel, SegmentedControl } from './controls';
 
 import './alertLog.css';
 

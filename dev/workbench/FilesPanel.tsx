@@ -2,8 +2,9 @@ import { type ChangeEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import type { DevEnvironment } from '../environment';
-import { Panel, Toggle } from './controls';
 import { ACCEPTED_FILE_TYPES, openDocument } from '../standIns/documents';
+
+import { Panel, Toggle } from './controls';
 
 export function FilesPanel({ standIns: { documents, storage } }: DevEnvironment) {
   const { exports } = useStore(documents.state);

@@ -1,10 +1,11 @@
 import { useStore } from 'zustand';
 
 import type { DevEnvironment } from '../environment';
+import { getSpeedUp } from '../standIns/gps/athlete';
+
 import { Panel, SegmentedControl, Toggle } from './controls';
 import { GpsPositionControl } from './GpsPositionControl';
 import { GpsRecordingControl } from './GpsRecordingControl';
-import { getSpeedUp } from '../standIns/gps/athlete';
 
 const SPEED_UP_OPTIONS = [
   { label: 'Auto', value: 'auto' },

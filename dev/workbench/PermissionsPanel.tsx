@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { DevEnvironment } from '../environment';
+
 import { Panel, SegmentedControl, Toggle } from './controls';
 
 const PERMISSIONS = [

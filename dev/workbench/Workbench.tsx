@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { DevEnvironment } from '../environment';
+
 import { AlertsPanel } from './AlertsPanel';
 import { FilesPanel } from './FilesPanel';
 import { GpsPanel } from './GpsPanel';

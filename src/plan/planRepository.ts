@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { Clock } from '@/src/services/clock';
+import { type Clock, getIsoTimestamp } from '@/src/services/clock';
 import type { PlanStore, RouteSource } from '@/src/services/planStore';
 import type { Unsubscribe } from '@/src/services/subscription';
 
@@ -41,7 +41,7 @@ export function createPlanRepository(planStore: PlanStore, clock: Clock): PlanRe
         const plan = {
           ...edit(previousPlan),
           revision: previousPlan.revision + 1,
-          updatedAt: new Date(clock.getNowMs()).toISOString(),
+          updatedAt: getIsoTimestamp(clock),
         };
         await planStore.save(plan, source);
         emitChange({ type: 'updated', plan, previousPlan });

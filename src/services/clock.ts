@@ -6,3 +6,7 @@ export interface Clock {
   /** Calls `callback` once, after `delayMs` have elapsed on this clock. */
   startTimer(delayMs: number, callback: () => void): CancelTimer;
 }
+
+export function getIsoTimestamp(clock: Clock): string {
+  return new Date(clock.getNowMs()).toISOString();
+}

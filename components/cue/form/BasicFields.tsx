@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormTextField } from '@/components/ui/FormTextField';
+import { FieldRow } from '@/components/form/FieldRow';
+import { FormTextField } from '@/components/form/FormTextField';
+import { QuantityInput } from '@/components/form/QuantityInput';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormatter } from '@/hooks/useSettings';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/src/plan/cue';
 import { REMINDER_DISTANCE_M } from '@/src/plan/delivery/reminder';
 import { spacing } from '@/src/theme';
 
-import { FieldRow } from './FieldRow';
 import { KindPicker } from './KindPicker';
-import { QuantityInput } from './QuantityInput';
 import type { CueForm } from './useCueForm';
 
 export function BasicFields({ form }: { form: CueForm }) {

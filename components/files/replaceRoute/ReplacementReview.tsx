@@ -17,6 +17,7 @@ import type { GpxDocument } from '@/src/route/gpx/parseGpx';
 import type { Route } from '@/src/route/route';
 
 import { RoutePreview } from '../RoutePreview';
+
 import { DistanceChangeNotice } from './DistanceChangeNotice';
 import { TransferGroup } from './TransferGroup';
 
@@ -75,7 +76,6 @@ export function ReplacementReview({
           title={t('replaceRoute.removal.title', { count: removedCount })}
           message={t('replaceRoute.removal.message')}
           confirmLabel={t('replaceRoute.removal.confirm')}
-          isDestructive
           onConfirm={confirmReplacement}
           onCancel={() => setIsConfirming(false)}
         />

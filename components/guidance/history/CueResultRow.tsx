@@ -10,6 +10,7 @@ import { formatHoursMinutesSeconds } from '@/src/plan/units/format';
 import { colors } from '@/src/theme';
 
 import { FigureRow } from '../FigureRow';
+
 import { usePlanDelta } from './usePlanDelta';
 
 export function CueResultRow({ result, startedAtMs }: { result: CueResult; startedAtMs: number }) {

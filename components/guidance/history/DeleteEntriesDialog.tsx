@@ -17,7 +17,6 @@ export function DeleteEntriesDialog({ entryIds, onDeleted, onClose }: DeleteEntr
       title={t('history.deleteDialog.title', { count: entryIds.length })}
       message={t('history.deleteDialog.message')}
       confirmLabel={t('common.delete')}
-      isDestructive
       onConfirm={() => deleteEntries(entryIds, { onSuccess: onDeleted, onSettled: onClose })}
       onCancel={onClose}
     />

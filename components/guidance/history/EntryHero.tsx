@@ -7,6 +7,7 @@ import { getEntryTimeS, type HistoryEntry } from '@/src/guidance/history/history
 import { formatHoursMinutesSeconds } from '@/src/plan/units/format';
 
 import { HeroCard } from '../HeroCard';
+
 import { endReasonAppearances } from './endReasons';
 import { usePlanDelta } from './usePlanDelta';
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useSettings';
+import { ON_TIME_TOLERANCE_S } from '@/src/plan/delivery/deliveryTemplate';
 import { colors } from '@/src/theme';
-
-const ON_PLAN_TOLERANCE_S = 60;
 
 /** "4 min ahead" with its color; null for an outing that had no schedule or no race time. */
 export function usePlanDelta(planDeltaS: number | null) {
@@ -11,7 +10,7 @@ export function usePlanDelta(planDeltaS: number | null) {
   const { formatDuration } = useFormatter();
 
   if (planDeltaS === null) return null;
-  if (Math.abs(planDeltaS) < ON_PLAN_TOLERANCE_S)
+  if (Math.abs(planDeltaS) < ON_TIME_TOLERANCE_S)
     return { text: t('history.planDelta.onPlan'), color: colors.muted };
   const duration = formatDuration(Math.abs(planDeltaS));
   return planDeltaS < 0

@@ -8,6 +8,7 @@ import { getDirectionToRoute, getDirectionToStart } from '@/src/guidance/view/di
 import { colors } from '@/src/theme';
 
 import { HeroCard } from '../HeroCard';
+
 import { HeroDistance } from './HeroDistance';
 
 const VARIANTS = {

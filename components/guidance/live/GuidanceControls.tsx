@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,6 @@ import { colors } from '@/src/theme';
 
 import type { OverlayName } from './GuidanceOverlay';
 import { QuickAction } from './QuickAction';
-import { useEffect, useState } from 'react';
 
 /** Pause appears where Start or a card's button just was, so a double tap must not reach it. */
 const INPUT_DELAY_MS = 800;

@@ -35,7 +35,6 @@ export function GuidanceOverlay({ name, active, onRecallCue, onClose }: Guidance
           message={t('guidance.stopDialog.message')}
           confirmLabel={t('guidance.stopDialog.confirm')}
           cancelLabel={t('guidance.stopDialog.cancel')}
-          isDestructive
           onConfirm={stopSession}
           onCancel={onClose}
         />

@@ -12,6 +12,7 @@ import { summarizeAction } from '@/src/plan/delivery/actionText';
 import { colors, cueKindColors } from '@/src/theme';
 
 import { HeroCard } from '../HeroCard';
+
 import { HeroDistance } from './HeroDistance';
 
 /** The character count that fits one line of a 320 pt screen at title size. */

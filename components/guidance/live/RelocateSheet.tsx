@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { DistanceField } from '@/components/form/DistanceField';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -16,7 +17,6 @@ import { parsePosition } from '@/src/plan/positionText';
 import { createParsedSchema } from '@/src/plan/units/parseResult';
 import { colors } from '@/src/theme';
 
-import { CourseDistanceField } from '../CourseDistanceField';
 import { NearbyPasses } from './NearbyPasses';
 
 export function RelocateSheet({ active, onClose }: { active: ActiveSession; onClose: () => void }) {
@@ -46,7 +46,7 @@ export function RelocateSheet({ active, onClose }: { active: ActiveSession; onCl
       <ScrollContent>
         <Text color={colors.muted}>{t('guidance.relocate.message')}</Text>
         {coordinate && <NearbyPasses route={route} coordinate={coordinate} onSelect={relocateTo} />}
-        <CourseDistanceField
+        <DistanceField
           control={control}
           name="distanceM"
           onSubmitEditing={submitForm}

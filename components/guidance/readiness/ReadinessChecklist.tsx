@@ -10,6 +10,7 @@ import {
 import type { PermissionState } from '@/src/services/permissions';
 
 import { CheckActionButton } from '../CheckActionButton';
+
 import { CheckRow, type CheckTone } from './CheckRow';
 import { GpsCheckRow } from './GpsCheckRow';
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { TestAlertButton } from '@/components/cue/TestAlertButton';
+import { DistanceField } from '@/components/form/DistanceField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Footer } from '@/components/ui/Footer';
@@ -20,8 +21,8 @@ import { parsePosition } from '@/src/plan/positionText';
 import { createOptionalParsedSchema } from '@/src/plan/units/parseResult';
 import type { Route } from '@/src/route/route';
 
-import { CourseDistanceField } from '../CourseDistanceField';
 import { KeepScreenOnSwitch, SilentSwitch } from '../SessionSwitches';
+
 import { ReadinessChecklist } from './ReadinessChecklist';
 
 interface ReadinessFormProps {
@@ -75,7 +76,7 @@ export function ReadinessForm({ plan, route, onStarted }: ReadinessFormProps) {
           <TestAlertButton />
         </Card>
         <Card>
-          <CourseDistanceField
+          <DistanceField
             control={control}
             name="startM"
             label={t('readiness.startFrom')}

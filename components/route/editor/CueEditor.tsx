@@ -80,7 +80,7 @@ export function CueEditor({
           screenSize={size}
         />
       )}
-      {/* The sheet pads for the home bar itself, so it extends over the screen's inset. */}
+      {/* The sheet pads for the defaultCamera bar itself, so it extends over the screen's inset. */}
       <SheetSurface onDismiss={onClose} style={[layout.fill, { marginBottom: -insets.bottom }]}>
         <PositionControl
           plan={plan}

@@ -13,6 +13,7 @@ import { CuePin } from '../pins/CuePin';
 import { ProfileControls } from '../profile/ProfileControls';
 import { useProfileViewport } from '../profile/useProfileViewport';
 import { getSizeClass } from '../sizeClass';
+
 import { listBackgroundPins } from './backgroundPins';
 import { EditorMap } from './EditorMap';
 import { type StripMode, StripSwitch } from './StripSwitch';

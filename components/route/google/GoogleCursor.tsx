@@ -4,8 +4,9 @@ import type { RouteCursor } from '@/src/route/cursor';
 import type { Coordinate } from '@/src/route/geo';
 import { getPositionAt, type Route } from '@/src/route/route';
 
-import { RouteMarker, Z_INDEX } from './RouteMarker';
 import { PositionDot } from '../pins/PositionDot';
+
+import { RouteMarker, Z_INDEX } from './RouteMarker';
 
 interface GoogleCursorProps {
   route: Route;

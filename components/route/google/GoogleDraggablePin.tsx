@@ -8,11 +8,12 @@ import { getPositionAt } from '@/src/route/route';
 import type { DraggablePin } from '@/src/services/routeMap';
 import { applyOpacity, cueKindColors, sizes } from '@/src/theme';
 
-import { fromLatLng, toLatLng } from './googleCamera';
-import { RouteMarker, Z_INDEX } from './RouteMarker';
 import { DRAGGABLE_PIN_SIZE } from '../map/mapLayout';
 import { type MapState, usePinInView } from '../map/usePinInView';
 import { CuePin } from '../pins/CuePin';
+
+import { fromLatLng, toLatLng } from './googleCamera';
+import { RouteMarker, Z_INDEX } from './RouteMarker';
 
 interface GoogleDraggablePinProps extends DraggablePin {
   map: MapState;

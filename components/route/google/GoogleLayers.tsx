@@ -12,13 +12,14 @@ import { getPositionAt, memoizeByRoute } from '@/src/route/route';
 import type { RouteMapProps } from '@/src/services/routeMap';
 import { colors } from '@/src/theme';
 
-import { toLatLng } from './googleCamera';
-import { RouteMarker, Z_INDEX } from './RouteMarker';
 import { DistanceLabel } from '../map/DistanceLabel';
 import { ARROW_PATH, layOutMap, MAP_PIN_SIZE, ROUTE_LINE_WIDTH } from '../map/mapLayout';
 import { describePin } from '../pins/describePin';
 import { Flag, FLAG_SIZE } from '../pins/Flag';
 import { Pin } from '../pins/Pin';
+
+import { toLatLng } from './googleCamera';
+import { RouteMarker, Z_INDEX } from './RouteMarker';
 
 const getPolyline = memoizeByRoute((route) => getDisplayCoordinates(route).map(toLatLng));
 

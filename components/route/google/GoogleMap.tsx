@@ -10,14 +10,15 @@ import { getPositionAt } from '@/src/route/route';
 import type { RouteMapProps } from '@/src/services/routeMap';
 import { colors } from '@/src/theme';
 
+import { MAP_CONTROLS_INSET, MapControls } from '../map/MapControls';
+import { PositionDot } from '../pins/PositionDot';
+
 import { fromLatLng, toGoogleCamera } from './googleCamera';
 import { GoogleCursor } from './GoogleCursor';
 import { GoogleDraggablePin } from './GoogleDraggablePin';
 import { GoogleLayers } from './GoogleLayers';
 import { RouteMarker, Z_INDEX } from './RouteMarker';
 import { useGoogleCamera } from './useGoogleCamera';
-import { MAP_CONTROLS_INSET, MapControls } from '../map/MapControls';
-import { PositionDot } from '../pins/PositionDot';
 
 interface GoogleMapProps extends RouteMapProps {
   size: Size;
@@ -39,12 +40,12 @@ export function GoogleMap({
 }: GoogleMapProps) {
   const mapRef = useRef<MapView>(null);
   const rightInsetPx = onTap ? MAP_CONTROLS_INSET : 0;
-  const home = fitCamera(route, focusRange, size, rightInsetPx, offRouteCoordinate);
+  const defaultCamera = fitCamera(route, focusRange, size, rightInsetPx, offRouteCoordinate);
   const { camera, animateTo, handleReady, handleRegionChange } = useGoogleCamera(
     mapRef,
     route,
     size,
-    home,
+    defaultCamera,
   );
 
   const reportTap = (coordinate: Coordinate) =>
@@ -60,7 +61,7 @@ export function GoogleMap({
       <MapView
         ref={mapRef}
         provider={PROVIDER_GOOGLE}
-        initialCamera={toGoogleCamera(route, home)}
+        initialCamera={toGoogleCamera(route, defaultCamera)}
         userInterfaceStyle="dark"
         rotateEnabled={false}
         pitchEnabled={false}

@@ -6,6 +6,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { RouteMapProps } from '@/src/services/routeMap';
 
 import { SvgRouteMap } from '../SvgRouteMap';
+
 import { GoogleMap } from './GoogleMap';
 
 /**

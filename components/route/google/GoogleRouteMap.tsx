@@ -8,6 +8,7 @@ import type { RouteMapProps } from '@/src/services/routeMap';
 import { spacing } from '@/src/theme';
 
 import { SvgRouteMap } from '../SvgRouteMap';
+
 import { GoogleMapWithFallback } from './GoogleMapWithFallback';
 
 /** The RouteMapView on Google's tiles. With the plain map chosen, Google's view is never mounted. */

@@ -1,6 +1,7 @@
 import type { RouteMapView } from '@/src/services/routeMap';
 
 import { SvgRouteMap } from '../SvgRouteMap';
+
 import { GoogleRouteMap } from './GoogleRouteMap';
 
 /** Without a key Google's view crashes on Android and is not linked on iOS. */

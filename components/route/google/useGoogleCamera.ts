@@ -9,14 +9,14 @@ import { ANIMATION_DURATION_MS } from '@/src/theme';
 
 import { fromRegion, toGoogleCamera } from './googleCamera';
 
-/** Tracks where the native map has come to rest, and moves it to `home` whenever that changes. */
+/** Tracks where the native map has come to rest, and moves it to `defaultCamera` whenever that changes. */
 export function useGoogleCamera(
   mapRef: RefObject<MapView | null>,
   route: Route,
   size: Size,
-  home: Camera,
+  defaultCamera: Camera,
 ) {
-  const [camera, setCamera] = useState(home);
+  const [camera, setCamera] = useState(defaultCamera);
   const [isReady, setIsReady] = useState(false);
 
   function animateTo(target: Camera) {
@@ -25,13 +25,13 @@ export function useGoogleCamera(
     });
   }
 
-  const returnHome = useEffectEvent(() => animateTo(home));
+  const resetCamera = useEffectEvent(() => animateTo(defaultCamera));
   useEffect(() => {
-    if (isReady) returnHome();
-  }, [isReady, home.x, home.y, home.metersPerPixel]);
+    if (isReady) resetCamera();
+  }, [isReady, defaultCamera.x, defaultCamera.y, defaultCamera.metersPerPixel]);
 
   function handleRegionChange(region: Region) {
-    // A map that has not been laid out yet covers no ground.
+    // A map that has not been laid out yet has a `latitudeDelta` of 0.
     if (region.latitudeDelta > 0) setCamera(fromRegion(route, region, size));
   }
 

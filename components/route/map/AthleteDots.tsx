@@ -3,9 +3,10 @@ import { getRoutePlane, projectCoordinate } from '@/src/route/plane';
 import type { RouteMapProps } from '@/src/services/routeMap';
 import { colors } from '@/src/theme';
 
+import { PositionDot } from '../pins/PositionDot';
+
 import { MapAnchor } from './MapAnchor';
 import type { Scene } from './scene';
-import { PositionDot } from '../pins/PositionDot';
 
 interface AthleteDotsProps extends Pick<RouteMapProps, 'positionM' | 'offRouteCoordinate'> {
   scene: Scene;

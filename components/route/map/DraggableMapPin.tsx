@@ -9,10 +9,11 @@ import { getRoutePlane, unprojectPoint } from '@/src/route/plane';
 import type { DraggablePin } from '@/src/services/routeMap';
 import { applyOpacity, cueKindColors, radii } from '@/src/theme';
 
+import { CuePin } from '../pins/CuePin';
+
 import { DRAGGABLE_PIN_SIZE } from './mapLayout';
 import type { Scene } from './scene';
 import { usePinInView } from './usePinInView';
-import { CuePin } from '../pins/CuePin';
 
 interface DraggableMapPinProps extends DraggablePin {
   scene: Scene;

@@ -8,6 +8,8 @@ import { getFullRange } from '@/src/route/range';
 import { MAX_TAP_TRAVEL_PX } from '@/src/route/snapping';
 import type { RouteMapProps } from '@/src/services/routeMap';
 
+import { PositionDot } from '../pins/PositionDot';
+
 import { AthleteDots } from './AthleteDots';
 import { DraggableMapPin } from './DraggableMapPin';
 import { MAP_CONTROLS_INSET, MapControls } from './MapControls';
@@ -15,7 +17,6 @@ import { MapCursor } from './MapCursor';
 import { MapLayers } from './MapLayers';
 import { MapScale } from './MapScale';
 import { useMapCamera } from './useMapCamera';
-import { PositionDot } from '../pins/PositionDot';
 
 const OVERSCAN_PX = 200;
 
@@ -31,8 +32,8 @@ export function InteractiveMap({
   onCuesPress,
   size,
 }: RouteMapProps & { size: Size }) {
-  const home = fitCamera(route, focusRange, size, MAP_CONTROLS_INSET, offRouteCoordinate);
-  const { viewport, gesture, fitRoute, zoomAround } = useMapCamera(route, size, home);
+  const defaultCamera = fitCamera(route, focusRange, size, MAP_CONTROLS_INSET, offRouteCoordinate);
+  const { viewport, gesture, fitRoute, zoomAround } = useMapCamera(route, size, defaultCamera);
   const { drawn, live } = viewport;
   const scene = { route, focusRange, viewport, size };
 

@@ -4,8 +4,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { toScreenPoint } from '@/src/route/display/camera';
 import type { Point } from '@/src/route/plane';
 
-import type { Scene } from './scene';
 import { anchorStyles } from '../pins/anchorStyles';
+
+import type { Scene } from './scene';
 
 interface MapAnchorProps {
   scene: Scene;

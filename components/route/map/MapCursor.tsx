@@ -6,8 +6,9 @@ import { useCursorValue } from '@/hooks/useCursorValue';
 import type { RouteCursor } from '@/src/route/cursor';
 import { getPlanePoint, toScreenPoint } from '@/src/route/display/camera';
 
-import type { Scene } from './scene';
 import { anchorStyles } from '../pins/anchorStyles';
+
+import type { Scene } from './scene';
 
 interface MapCursorProps {
   scene: Scene;

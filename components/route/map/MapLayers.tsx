@@ -4,13 +4,14 @@ import { useDisplayUnits } from '@/hooks/useDisplayUnits';
 import { getPlanePoint, getVisibleBounds, isInBounds } from '@/src/route/display/camera';
 import type { RouteMapProps } from '@/src/services/routeMap';
 
+import { Flag } from '../pins/Flag';
+import { PinButton } from '../pins/PinButton';
+
 import { DistanceLabel } from './DistanceLabel';
 import { MapAnchor } from './MapAnchor';
 import { MapCanvas } from './MapCanvas';
 import { layOutMap, MAP_PIN_SIZE } from './mapLayout';
 import type { Scene } from './scene';
-import { Flag } from '../pins/Flag';
-import { PinButton } from '../pins/PinButton';
 
 interface MapLayersProps extends Pick<RouteMapProps, 'cues' | 'onCuesPress'> {
   scene: Scene;

@@ -15,8 +15,8 @@ import { MAP_CONTROLS_INSET } from './MapControls';
 const MAX_ZOOM_OUT = 2;
 
 /** The SVG map's camera, with the gestures and the commands that move it. */
-export function useMapCamera(route: Route, size: Size, home: Camera) {
-  const viewport = useViewport(home);
+export function useMapCamera(route: Route, size: Size, defaultCamera: Camera) {
+  const viewport = useViewport(defaultCamera);
   const { drawn, live, animateTo, commitGesture } = viewport;
   const overview = fitCamera(route, getFullRange(route), size, MAP_CONTROLS_INSET);
   const maxMetersPerPixel = MAX_ZOOM_OUT * overview.metersPerPixel;
@@ -27,10 +27,10 @@ export function useMapCamera(route: Route, size: Size, home: Camera) {
     .onChange(({ changeX, changeY }) => {
       const { x, y, metersPerPixel } = live.get();
       // The route's bounding box cannot be pushed off the map.
-      const slackM = (Math.min(size.width, size.height) / 3) * metersPerPixel;
+      const panMarginM = (Math.min(size.width, size.height) / 3) * metersPerPixel;
       live.set({
-        x: clamp(x - changeX * metersPerPixel, minX - slackM, maxX + slackM),
-        y: clamp(y - changeY * metersPerPixel, minY - slackM, maxY + slackM),
+        x: clamp(x - changeX * metersPerPixel, minX - panMarginM, maxX + panMarginM),
+        y: clamp(y - changeY * metersPerPixel, minY - panMarginM, maxY + panMarginM),
         metersPerPixel,
       });
     })

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getPlacementStyle, type Plot } from './plot';
 import { anchorStyles } from '../pins/anchorStyles';
+
+import { getPlacementStyle, type Plot } from './plot';
 
 interface ProfileAnchorProps {
   plot: Plot;

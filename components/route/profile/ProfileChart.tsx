@@ -10,11 +10,12 @@ import { type DistanceRange, getSpanM, isInRange } from '@/src/route/range';
 import type { Route } from '@/src/route/route';
 import type { PinnedCue } from '@/src/services/routeMap';
 
+import { PinButton } from '../pins/PinButton';
+
 import { AXIS_HEIGHT, PIN_CENTER_Y, PIN_LANE_HEIGHT, type Plot } from './plot';
 import { ProfileAnchor } from './ProfileAnchor';
 import { ProfileAxes } from './ProfileAxes';
 import { ProfileCanvas } from './ProfileCanvas';
-import { PinButton } from '../pins/PinButton';
 
 const PIN_SIZE = 26;
 const PIN_SPACING_PX = 28;

@@ -8,9 +8,10 @@ import { getProfileY } from '@/src/route/display/profile';
 import { getElevationAt } from '@/src/route/elevation';
 import { colors } from '@/src/theme';
 
-import { getPlacementStyle, PIN_CENTER_Y, PIN_LANE_HEIGHT, type Plot } from './plot';
 import { anchorStyles } from '../pins/anchorStyles';
 import { PositionDot } from '../pins/PositionDot';
+
+import { getPlacementStyle, PIN_CENTER_Y, PIN_LANE_HEIGHT, type Plot } from './plot';
 
 const LINE_OVERHANG = 4;
 

@@ -6,8 +6,9 @@ import { type DistanceRange, getRangeFraction } from '@/src/route/range';
 import type { PinnedCue } from '@/src/services/routeMap';
 import { colors, cueKindColors } from '@/src/theme';
 
-import type { Plot } from './plot';
 import { DIMMED_OPACITY } from '../pins/Pin';
+
+import type { Plot } from './plot';
 
 interface ProfileStemsProps {
   plot: Plot;

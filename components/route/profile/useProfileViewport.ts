@@ -9,9 +9,9 @@ import type { Route } from '@/src/route/route';
 export function useProfileViewport(
   route: Route,
   cursor: RouteCursor,
-  home: DistanceRange,
+  defaultCamera: DistanceRange,
 ): Viewport<DistanceRange> {
-  const viewport = useViewport(home);
+  const viewport = useViewport(defaultCamera);
   const { drawn, animateTo } = viewport;
 
   useEffect(

@@ -1,9 +1,9 @@
 import { navigationRef } from '@/app/navigation/routes';
 import type { Runtime } from '@/src/runtime';
+import type { ExtractState } from 'zustand';
 
 import type { GpsSimulator } from './simulator';
 import { createPlanTrack } from './track';
-import type { ExtractState } from 'zustand';
 
 function findOpenPlanId(): string | null {
   const routes = navigationRef.getRootState()?.routes ?? [];

@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createPersistedStore } from '../persistedStore';
 import type { VirtualClock } from '../virtualClock';
+
 import { createFix, getSpeedUp, moveAthlete } from './athlete';
 import { createPhoneReceiver } from './phoneReceiver';
 import { INITIAL_GPS_STATE } from './state';

@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { GpsSimulator } from '../gps';
 import { createPersistedStore } from '../persistedStore';
+
 import { createSimulatedLink, type WatchRequest } from './link';
 import { createPlanLibrary } from './planLibrary';
 import { INITIAL_WATCH_STATE } from './state';

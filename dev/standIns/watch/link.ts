@@ -5,6 +5,7 @@ import type { WatchPayload } from '@/src/watch/payload';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createPersistedStore } from '../persistedStore';
+
 import { createMessageQueue } from './messageQueue';
 import type { WatchSimulatorState } from './state';
 

@@ -1,8 +1,8 @@
 import type { CancelTimer, Clock } from '@/src/services/clock';
 import type { StoreApi } from 'zustand/vanilla';
 
-
 import { createPersistedStore } from '../persistedStore';
+
 import type { WatchSimulatorState } from './state';
 
 /** One direction of the link. Like the system's queue, it is ordered and outlives the app. */

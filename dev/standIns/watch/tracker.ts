@@ -11,6 +11,7 @@ import { decodeRoute } from '@/src/watch/routeEncoding';
 
 import type { GpsSimulator } from '../gps';
 import { createPersistedStore } from '../persistedStore';
+
 import type { PlanLibrary } from './planLibrary';
 
 /** Cards clear by distance, since the bench's clock runs too fast for a timeout to be readable. */

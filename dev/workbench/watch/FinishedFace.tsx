@@ -5,8 +5,9 @@ import { createFormatter, formatHoursMinutesSeconds } from '@/src/plan/units/for
 import { colors, cueKindColors } from '@/src/theme';
 import type { WatchPayload } from '@/src/watch/payload';
 
-import { FigureRow } from './FigureRow';
 import type { WatchSession } from '../../standIns/watch/tracker';
+
+import { FigureRow } from './FigureRow';
 
 interface FinishedFaceProps {
   payload: WatchPayload;

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import type { WatchSimulator } from '../../standIns/watch';
+
 import { ActiveFace } from './ActiveFace';
 import { CardFace } from './CardFace';
 import { FinishedFace } from './FinishedFace';
 import { MessageFace } from './MessageFace';
 import { PlansFace } from './PlansFace';
 import { ReadyFace } from './ReadyFace';
-import type { WatchSimulator } from '../../standIns/watch';
 
 export function WatchFace({ watch: { state, library, tracker } }: { watch: WatchSimulator }) {
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);

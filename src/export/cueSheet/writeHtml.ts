@@ -2,6 +2,7 @@ import { i18n } from '@/src/i18n';
 import type { DeliveryContext } from '@/src/plan/delivery/composeDelivery';
 
 import { type Markup, markup } from '../markup';
+
 import { buildCueSheet } from './buildCueSheet';
 import { STYLESHEET } from './stylesheet';
 import { type Cell, type CueMarker, getColumnHeading, type Table } from './table';

@@ -1,6 +1,7 @@
 import { cueKindColors } from '@/src/theme';
 
 import { type Markup, markup } from '../markup';
+
 import type { CueMarker } from './table';
 
 /** Diameter in SVG user units. */

@@ -14,6 +14,7 @@ import { getFullRange } from '@/src/route/range';
 import type { Route } from '@/src/route/route';
 
 import { type Markup, markup } from '../markup';
+
 import { MARKER_SIZE, writeMarker } from './writeMarker';
 
 // SVG user units, about one CSS pixel each on the page. The origin is the plot's top left corner.

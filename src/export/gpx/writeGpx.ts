@@ -5,6 +5,7 @@ import { getElevationAt } from '@/src/route/elevation';
 import type { Route } from '@/src/route/route';
 
 import { type Markup, markup } from '../markup';
+
 import { encodePlanExtension } from './planExtension';
 
 /** `type` is the name of a Garmin course point type, and `symbol` that of a Garmin waypoint icon. */

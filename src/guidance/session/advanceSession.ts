@@ -8,6 +8,7 @@ import {
   markCuePassed,
   stepBatch,
 } from '../engine';
+
 import { type ActiveSession, type Announcement, findCues, type Session } from './session';
 
 /** Beyond this distance behind the athlete, a cue is no longer presented as "here". */

@@ -7,9 +7,10 @@ import type { UnitSystem } from '@/src/plan/settings';
 import { createFormatter, formatHoursMinutesSeconds } from '@/src/plan/units/format';
 
 import { getCueOutcome } from '../engine';
+import { getDirectionToRoute } from '../view/directions';
+
 import { getRaceClock } from './raceClock';
 import { type ActiveSession, type Announcement, findCues } from './session';
-import { getDirectionToRoute } from '../view/directions';
 
 /** The delivery of `cue` with the facts about time as of the moment that it fired. */
 export function composeFiredCue(active: ActiveSession, cue: Cue, units: UnitSystem): Delivery {

@@ -1,4 +1,5 @@
 import { relocate, resumeAfterPause } from '../engine';
+
 import type { ActiveSession, Session, SessionOptions } from './session';
 
 export type SessionAction =

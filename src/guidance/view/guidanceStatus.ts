@@ -1,5 +1,6 @@
-import type { GpsSignal } from './gpsSignal';
 import type { Session } from '../session/session';
+
+import type { GpsSignal } from './gpsSignal';
 
 export type GuidanceStatus =
   'paused' | 'waiting_for_gps' | 'weak_gps' | 'before_start' | 'off_course' | 'on_course';

@@ -11,9 +11,10 @@ import {
   MAX_ITEM_LENGTH,
 } from '../cueAction';
 import type { KindAction } from '../cueDefaults';
-import type { CueQuantityFields } from './quantityFields';
 import { createOptionalParsedSchema, createParsedSchema } from '../units/parseResult';
 import { parseTimeOfDay } from '../units/parseTime';
+
+import type { CueQuantityFields } from './quantityFields';
 
 /** A bullet or number at the start of a pasted line. */
 const LIST_MARKER_PATTERN = /^([-*•]|\d+[.)])\s+/;

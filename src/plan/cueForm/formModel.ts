@@ -5,10 +5,11 @@ import { i18n } from '@/src/i18n';
 import { type CueContent, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../cue';
 import { KIND_DEFAULTS } from '../cueDefaults';
 import type { UnitSystem } from '../settings';
+import { createParsedSchema } from '../units/parseResult';
+
 import { createActionSchema, createTextSchema } from './actionSchema';
 import type { CueFormValues } from './formValues';
 import { createCueQuantityFields } from './quantityFields';
-import { createParsedSchema } from '../units/parseResult';
 
 /** The cue form's validation, and its conversion to content, for one unit system. */
 export function createCueFormModel(units: UnitSystem) {

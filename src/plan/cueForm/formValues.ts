@@ -2,6 +2,7 @@ import type { AlertStrength, CueContent, CueKind, FactKind } from '../cue';
 import type { AidStationAction, Cutoff, EquipmentAction, HazardAction } from '../cueAction';
 import { KIND_DEFAULTS, type KindAction } from '../cueDefaults';
 import { formatMinuteOfDay } from '../cutoffs';
+
 import type { CueQuantityFields, QuantityField } from './quantityFields';
 
 /** A draft action for every kind, so that changing the kind loses no input. */

@@ -3,12 +3,13 @@ import { i18n } from '@/src/i18n';
 import type { CueContent } from '../cue';
 import type { AidStationAction, HazardAction } from '../cueAction';
 import { formatCutoff } from '../cutoffs';
-import { joinClauses } from './phrasing';
 import { formatServings } from '../fuel/commonItems';
 import { getIntake } from '../fuel/intake';
 import { collapseWhitespace } from '../text';
 import type { Formatter } from '../units/format';
 import { formatExactDuration } from '../units/formatInput';
+
+import { joinClauses } from './phrasing';
 
 /** `action` is the instruction and `detail` its supporting figures. Either can be empty. */
 interface ActionText {

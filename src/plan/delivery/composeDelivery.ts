@@ -4,6 +4,8 @@ import type { Route } from '@/src/route/route';
 import type { Cue } from '../cue';
 import type { Plan } from '../plan';
 import type { UnitSystem } from '../settings';
+import { createFormatter, type Formatter } from '../units/format';
+
 import { describeAction } from './actionText';
 import {
   type DeliveryTiming,
@@ -13,7 +15,6 @@ import {
 } from './deliveryTemplate';
 import { describeFact } from './facts';
 import { joinSentences } from './phrasing';
-import { createFormatter, type Formatter } from '../units/format';
 
 export interface DeliveryContext {
   readonly plan: Plan;

@@ -4,13 +4,14 @@ import { getElevationAt, getElevationChange } from '@/src/route/elevation';
 import { interpolateSeries } from '@/src/route/math';
 import { memoizeByRoute } from '@/src/route/route';
 
+import { getTotalIntake } from '../fuel/intake';
+
 import {
   createTextFact,
   createUnavailableFact,
   type FactInput,
   type FactResult,
 } from './factResult';
-import { getTotalIntake } from '../fuel/intake';
 
 /** A position this close to a climb's bottom or top counts as being there. */
 const CLIMB_TOLERANCE_M = 50;

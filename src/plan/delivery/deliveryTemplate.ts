@@ -5,7 +5,7 @@ import type { AlertPattern } from '@/src/services/alerts';
 import { ALERT_STRENGTHS, CUE_KINDS, type CueKind } from '../cue';
 import type { Formatter } from '../units/format';
 
-const ON_TIME_TOLERANCE_S = 60;
+export const ON_TIME_TOLERANCE_S = 60;
 
 const factTemplateSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('text'), text: z.string() }),

@@ -1,8 +1,9 @@
 import type { Route } from '@/src/route/route';
 
 import type { Plan } from '../plan';
-import type { FactTemplate } from './deliveryTemplate';
 import type { Formatter } from '../units/format';
+
+import type { FactTemplate } from './deliveryTemplate';
 
 export interface FactInput {
   readonly plan: Plan;

@@ -1,4 +1,5 @@
 import type { FactKind } from '../cue';
+
 import {
   describeAscentLeft,
   describeCarbohydrateTotal,

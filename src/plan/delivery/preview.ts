@@ -4,11 +4,12 @@ import type { Route } from '@/src/route/route';
 import { createCue, type CueContent, sortCues } from '../cue';
 import { createSchedule } from '../pacing/schedule';
 import type { Plan } from '../plan';
+import type { Formatter } from '../units/format';
+
 import { composeDelivery, type Delivery } from './composeDelivery';
 import { fillFactTemplate } from './deliveryTemplate';
 import type { FactRequirement } from './factResult';
 import { describeFact } from './facts';
-import type { Formatter } from '../units/format';
 
 /** Where an unsaved cue would be. */
 export interface DraftPlacement {

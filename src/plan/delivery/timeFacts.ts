@@ -1,8 +1,9 @@
 import { i18n } from '@/src/i18n';
 
 import { findNextCutoff, getCutoff, getCutoffDeadlineS } from '../cutoffs';
-import { createUnavailableFact, type FactInput, type FactResult } from './factResult';
 import { createSchedule } from '../pacing/schedule';
+
+import { createUnavailableFact, type FactInput, type FactResult } from './factResult';
 
 type Wording = 'elapsed' | 'planDelta' | 'cutoffHere' | 'cutoffProjected' | 'cutoffCountdown';
 

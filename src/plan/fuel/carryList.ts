@@ -2,9 +2,10 @@ import { i18n } from '@/src/i18n';
 
 import type { Cue } from '../cue';
 import type { Plan } from '../plan';
+import type { Formatter } from '../units/format';
+
 import { formatServings } from './commonItems';
 import { formatTotalIntake } from './intake';
-import type { Formatter } from '../units/format';
 
 /** What the cues between two resupply points consume. */
 interface CarryLeg {

@@ -3,10 +3,11 @@ import type { Route } from '@/src/route/route';
 import type { Cue } from '../cue';
 import type { Cutoff } from '../cueAction';
 import { getCutoff, getPlannedMarginS, resolveCueCutoff } from '../cutoffs';
-import { getIntake, getTotalIntake, type Intake, mapNutrients } from './intake';
 import { createSchedule, type Schedule } from '../pacing/schedule';
 import type { Plan } from '../plan';
 import { SECONDS_PER_UNIT } from '../units/conversion';
+
+import { getIntake, getTotalIntake, type Intake, mapNutrients } from './intake';
 
 export interface HourlyIntake {
   readonly intake: Intake;

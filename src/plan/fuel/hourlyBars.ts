@@ -1,6 +1,7 @@
+import { SECONDS_PER_UNIT } from '../units/conversion';
+
 import type { HourlyIntake } from './fuelSummary';
 import type { Nutrient } from './intake';
-import { SECONDS_PER_UNIT } from '../units/conversion';
 
 export interface HourlyBar {
   /** Seconds from the start to the end of this hour. */

@@ -4,8 +4,9 @@ import { formatOptionalInput } from '../cueForm/formValues';
 import { createMassField, createVolumeField, limitField } from '../cueForm/quantityFields';
 import { type FuelTargets, planSchema } from '../plan';
 import type { UnitSystem } from '../settings';
-import { mapNutrients } from './intake';
 import { createOptionalParsedSchema } from '../units/parseResult';
+
+import { mapNutrients } from './intake';
 
 export function createTargetsFormModel(targets: FuelTargets, units: UnitSystem) {
   const unboundedFields = {

@@ -2,6 +2,7 @@ import { getGradeAt } from '@/src/route/elevation';
 import { memoizeByRoute, type Route } from '@/src/route/route';
 
 import type { Activity } from '../plan';
+
 import { getPaceFactor } from './gradeModel';
 
 const SEGMENT_LENGTH_M = 100;

@@ -2,8 +2,9 @@ import type { Route } from '@/src/route/route';
 
 import { getCutoff, listCutoffs } from '../cutoffs';
 import type { Plan } from '../plan';
-import { getPlannedStopS } from './schedule';
 import { listRetimableSeries, saveSeries } from '../series/seriesEdits';
+
+import { getPlannedStopS } from './schedule';
 
 export interface Goal extends Pick<Plan, 'goalTimeS' | 'startLocalTime'> {
   /** The planned stop for every aid station. Null keeps each station's own. */

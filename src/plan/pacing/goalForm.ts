@@ -4,9 +4,6 @@ import { i18n } from '@/src/i18n';
 
 import { aidStationActionSchema } from '../cueAction';
 import { MAX_GOAL_TIME_S, type Plan, planSchema } from '../plan';
-import { applyCommonStop, getCommonStopS, type Goal } from './goal';
-import { getPaceNotation } from './pace';
-import { getMinMovingTimeS, getStoppedTimeS } from './schedule';
 import { formatHoursMinutesSeconds, type Formatter } from '../units/format';
 import { formatExactDuration, formatMinutesInput } from '../units/formatInput';
 import {
@@ -16,6 +13,10 @@ import {
   rejectText,
 } from '../units/parseResult';
 import { parseMinutes, parsePlausibleDuration } from '../units/parseTime';
+
+import { applyCommonStop, getCommonStopS, type Goal } from './goal';
+import { getPaceNotation } from './pace';
+import { getMinMovingTimeS, getStoppedTimeS } from './schedule';
 
 /** The two readings of "22:30" differ by this factor, so at most one of them is in range. */
 const MOVING_TIME_RANGE_FACTOR = 60;

@@ -3,6 +3,7 @@ import type { Route } from '@/src/route/route';
 
 import type { Cue } from '../cue';
 import type { Activity, Plan } from '../plan';
+
 import { getEffortProfile } from './effortProfile';
 
 /** Above any human's average speed over a course. */

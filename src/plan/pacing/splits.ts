@@ -2,8 +2,9 @@ import { getElevationChange } from '@/src/route/elevation';
 import type { Route } from '@/src/route/route';
 
 import type { UnitSystem } from '../settings';
-import type { Schedule } from './schedule';
 import { getDistanceUnitM } from '../units/conversion';
+
+import type { Schedule } from './schedule';
 
 /** In kilometers or miles. */
 const SPLIT_LENGTHS = [1, 2, 5, 10, 20, 50, 100, 200];

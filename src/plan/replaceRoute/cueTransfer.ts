@@ -2,6 +2,7 @@ import { SAME_PATH_WIDTH_M } from '@/src/route/approaches';
 import { getDistanceM } from '@/src/route/geo';
 
 import { type Cue, type CueKind, moveCue } from '../cue';
+
 import { matchPass, type RouteChange } from './matchPass';
 
 /** A smaller change of distance along the route is not reported. */

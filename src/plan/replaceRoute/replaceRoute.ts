@@ -3,8 +3,9 @@ import type { Route } from '@/src/route/route';
 import { type Cue, sortCues } from '../cue';
 import { replaceCues } from '../cueEdits';
 import { type Plan, summarizeRoute } from '../plan';
-import type { CueTransfer } from './cueTransfer';
 import { fitSeries } from '../series/seriesEdits';
+
+import type { CueTransfer } from './cueTransfer';
 
 export function listKeptCues(transfers: readonly CueTransfer[]): Cue[] {
   return sortCues(transfers.filter(({ isKept }) => isKept).map(({ newCue }) => newCue));

@@ -4,6 +4,7 @@ import { createCue, type Cue, type CueContent, cueContentSchema, MAX_TITLE_LENGT
 import { getRemainingCueCapacity, replaceCues } from '../cueEdits';
 import { MAX_CUE_COUNT, type Plan, type Series } from '../plan';
 import { truncateText } from '../text';
+
 import { layOutSeries, type SeriesLayout } from './seriesLayout';
 
 export function listSeriesCues(plan: Plan, seriesId: string): Cue[] {

@@ -2,15 +2,16 @@ import { z } from 'zod';
 
 import { i18n } from '@/src/i18n';
 
-import type { UnitSystem } from '../settings';
-import { MIN_SERIES_SPACING_M, type SeriesRule } from './seriesLayout';
 import { parsePosition } from '../positionText';
+import type { UnitSystem } from '../settings';
 import { METERS_PER_UNIT } from '../units/conversion';
 import type { Formatter } from '../units/format';
 import { formatDistanceInput, formatMinutesInput } from '../units/formatInput';
 import { parseDistance } from '../units/parse';
 import { createOptionalParsedSchema, createParsedSchema } from '../units/parseResult';
 import { parseMinutes } from '../units/parseTime';
+
+import { MIN_SERIES_SPACING_M, type SeriesRule } from './seriesLayout';
 
 const DEFAULT_INTERVAL_M = { metric: 5 * METERS_PER_UNIT.km, imperial: 3 * METERS_PER_UNIT.mi };
 const DEFAULT_INTERVAL_S = 20 * 60;

@@ -1,10 +1,11 @@
 import { i18n } from '@/src/i18n';
 
-import type { TimelineEntry } from './timeline';
 import { summarizeAction } from '../delivery/actionText';
 import { getPlannedStopS } from '../pacing/schedule';
 import type { Formatter } from '../units/format';
 import { formatExactDuration } from '../units/formatInput';
+
+import type { TimelineEntry } from './timeline';
 
 interface EntryText {
   /** "Aid station · Water, food". */

@@ -2,6 +2,7 @@ import { i18n } from '@/src/i18n';
 import { roundToDigits } from '@/src/route/math';
 
 import type { UnitSystem } from '../settings';
+
 import {
   DISPLAY_UNITS,
   METERS_PER_UNIT,

@@ -1,6 +1,7 @@
 import { i18n } from '@/src/i18n';
 
 import type { UnitSystem } from '../settings';
+
 import {
   DISPLAY_UNITS,
   METERS_PER_UNIT,

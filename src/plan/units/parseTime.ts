@@ -1,6 +1,7 @@
 import { i18n } from '@/src/i18n';
 
 import type { UnitSystem } from '../settings';
+
 import { METERS_PER_UNIT, SECONDS_PER_DAY, SECONDS_PER_UNIT } from './conversion';
 import { parseDistance } from './parse';
 import { acceptValue, normalizeText, type ParseResult, rejectText } from './parseResult';

@@ -2,6 +2,7 @@ import { getPassLabels } from '@/src/route/passes';
 import type { Route, Waypoint } from '@/src/route/route';
 
 import type { Cue, CueContent } from '../cue';
+
 import { createWaypointContent } from './waypointContent';
 import { findWaypointPasses, isIncidentalPass } from './waypointPasses';
 

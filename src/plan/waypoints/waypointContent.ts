@@ -3,6 +3,7 @@ import type { Waypoint } from '@/src/route/route';
 import type { CueContent, CueKind } from '../cue';
 import { AID_SERVICES, HAZARD_TYPES } from '../cueAction';
 import { createDefaultContent } from '../cueDefaults';
+
 import { fitWaypointText } from './waypointText';
 import { extractWords } from './waypointWords';
 

@@ -11,6 +11,7 @@ import {
 } from '../plane';
 import { type DistanceRange, getSpanM } from '../range';
 import { getPositionAt, type Route } from '../route';
+
 import type { Size } from './path';
 
 const MIN_METERS_PER_PIXEL = 0.5;

@@ -1,5 +1,6 @@
 import type { Point } from '../plane';
 import type { Route } from '../route';
+
 import { getPlanePoint } from './camera';
 import { getSeparation } from './path';
 

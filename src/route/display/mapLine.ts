@@ -9,6 +9,7 @@ import {
   unprojectPoint,
 } from '../plane';
 import { getPoint, memoizeByRoute, type Route } from '../route';
+
 import { type Camera, getVisibleBounds, toScreenPoint } from './camera';
 import { buildPolylinePath, type Size } from './path';
 import { getRoundStep, listMultiples } from './ticks';

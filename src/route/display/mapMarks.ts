@@ -3,6 +3,7 @@ import { findPassesWithin, getHeadingDegrees } from '../passes';
 import { type Bounds, type Point } from '../plane';
 import { type DistanceRange, isInRange } from '../range';
 import { getPositionAt, type Route } from '../route';
+
 import { type Camera, getPlanePoint, getVisibleBounds } from './camera';
 import { getSeparation, type Size } from './path';
 import { getRoundStep } from './ticks';

@@ -1,4 +1,5 @@
 import type { Point } from '../plane';
+
 import { getSeparation } from './path';
 
 interface PinGroup<Item> {

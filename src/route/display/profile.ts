@@ -3,6 +3,7 @@ import { findFloorIndex } from '../math';
 import type { Point } from '../plane';
 import { type DistanceRange, getRangeFraction, getSpanM } from '../range';
 import type { Route } from '../route';
+
 import { buildPolylinePath, type Size } from './path';
 
 /** Keeps a few meters of noise on a flat course from looking like mountains. */

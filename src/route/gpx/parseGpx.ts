@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
 import type { Waypoint } from '../route';
+
 import { GpxError, type GpxErrorReason } from './gpxError';
 import { MAX_DISTANCE_M, MAX_WAYPOINT_COUNT } from './limits';
 import { parseGpxElement } from './parseXml';

@@ -1,5 +1,6 @@
 import type { Coordinate } from '../geo';
 import { createRoute, type Route } from '../route';
+
 import type { PointName, XmlNode } from './xmlNode';
 
 /** A joint between two segments is reported when it is longer than this. */

@@ -29,9 +29,7 @@ describe('cues', () => {
   test('a reminder states the true distance', async () => {
     const { phone, app } = await startGuidance(route, { cues: [hazard] });
     await app.moveAlongRoute(10, 910);
-    expect(phone.notifications).toMatchObject([
-      { title: 'In 190 m: Scree', pattern: 'reminder' },
-    ]);
+    expect(phone.notifications).toMatchObject([{ title: 'In 190 m: Scree', pattern: 'reminder' }]);
   });
 
   test('a reminder and its cue have different notification ids', async () => {

@@ -1,16 +1,17 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/form/FieldRow';
+import { FormTextField } from '@/components/form/FormTextField';
+import { QuantityInput } from '@/components/form/QuantityInput';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { AID_SERVICES } from '@/src/plan/cueAction';
 import { capitalizeText } from '@/src/plan/delivery/phrasing';
 import type { DraftPlacement } from '@/src/plan/delivery/preview';
 
-import { FieldRow } from '../FieldRow';
-import { QuantityInput } from '../QuantityInput';
 import type { CueForm } from '../useCueForm';
+
 import { CutoffFields } from './CutoffFields';
 
 interface AidStationFieldsProps {

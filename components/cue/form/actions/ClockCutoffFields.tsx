@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/form/FieldRow';
 import { ParsedTextField } from '@/components/form/ParsedTextField';
 import { layout } from '@/components/ui/layout';
 import { useFormatter } from '@/hooks/useSettings';
@@ -11,8 +12,8 @@ import { createSchedule } from '@/src/plan/pacing/schedule';
 import { getStartTimeMs } from '@/src/plan/pacing/startTime';
 import { parseTimeOfDay } from '@/src/plan/units/parseTime';
 
-import { FieldRow } from '../FieldRow';
 import type { CueForm } from '../useCueForm';
+
 import { DayStepper } from './DayStepper';
 
 interface ClockCutoffFieldsProps {

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormTextField } from '@/components/form/FormTextField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { MAX_ITEM_LENGTH } from '@/src/plan/cueAction';
 import { capitalizeText } from '@/src/plan/delivery/phrasing';
 import { type CommonDrink, type CommonFood, getItemName } from '@/src/plan/fuel/commonItems';

@@ -1,14 +1,15 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/form/FieldRow';
+import { QuantityInput } from '@/components/form/QuantityInput';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Notice } from '@/components/ui/Notice';
 import type { DraftPlacement } from '@/src/plan/delivery/preview';
 
-import { FieldRow } from '../FieldRow';
-import { QuantityInput } from '../QuantityInput';
 import type { CueForm } from '../useCueForm';
+
 import { ClockCutoffFields } from './ClockCutoffFields';
 
 const CUTOFF_TYPES = ['none', 'elapsed', 'clock'] as const;

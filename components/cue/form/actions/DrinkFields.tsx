@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/form/FieldRow';
+import { QuantityInput } from '@/components/form/QuantityInput';
 import { formatOptionalInput } from '@/src/plan/cueForm/formValues';
 import {
   COMMON_DRINKS,
@@ -7,9 +9,8 @@ import {
   getItemName,
 } from '@/src/plan/fuel/commonItems';
 
-import { FieldRow } from '../FieldRow';
-import { QuantityInput } from '../QuantityInput';
 import type { CueForm } from '../useCueForm';
+
 import { CommonItemPicker } from './CommonItemPicker';
 
 export function DrinkFields({ form }: { form: CueForm }) {

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormTextField } from '@/components/form/FormTextField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { HAZARD_TYPES, MAX_ADVICE_LENGTH } from '@/src/plan/cueAction';
 
 import type { CueForm } from '../useCueForm';

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/form/FieldRow';
+import { QuantityInput } from '@/components/form/QuantityInput';
 import { formatOptionalInput } from '@/src/plan/cueForm/formValues';
 import { COMMON_FOODS, type CommonFood } from '@/src/plan/fuel/commonItems';
 
-import { FieldRow } from '../FieldRow';
-import { QuantityInput } from '../QuantityInput';
 import type { CueForm } from '../useCueForm';
+
 import { CommonItemPicker } from './CommonItemPicker';
 
 const QUANTITY_ROWS = [

@@ -5,7 +5,7 @@ import {
   useController,
 } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from './TextField';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;

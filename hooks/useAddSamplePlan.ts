@@ -1,6 +1,7 @@
 import { writeGpx } from '@/src/export/gpx/writeGpx';
 import { createSamplePlan } from '@/src/plan/sample/samplePlan';
 import { createSampleRoute } from '@/src/plan/sample/sampleRoute';
+import { getIsoTimestamp } from '@/src/services/clock';
 
 import { useRuntime } from './useRuntime';
 import { useSingleFlightMutation } from './useSingleFlightMutation';
@@ -10,11 +11,7 @@ export function useAddSamplePlan(onAdded: (planId: string) => void) {
   return useSingleFlightMutation({
     async mutationFn() {
       const route = createSampleRoute();
-      const plan = createSamplePlan(
-        route,
-        services.createId,
-        new Date(services.clock.getNowMs()).toISOString(),
-      );
+      const plan = createSamplePlan(route, services.createId, getIsoTimestamp(services.clock));
       const gpx = writeGpx({ plan: { ...plan, cues: [] }, route, units: 'metric' });
       await planRepository.add(plan, {
         route,

@@ -1,9 +1,10 @@
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 
-import { ParsedTextField } from '@/components/form/ParsedTextField';
 import { layout } from '@/components/ui/layout';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import type { QuantityField } from '@/src/plan/cueForm/quantityFields';
+
+import { ParsedTextField } from './ParsedTextField';
 
 interface QuantityInputProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;

@@ -1,30 +1,30 @@
-import { ParsedTextField } from '@/components/form/ParsedTextField';
-import { layout } from '@/components/ui/layout';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+
+import type { TextFieldProps } from '@/components/ui/TextField';
 import { useDisplayUnits } from '@/hooks/useDisplayUnits';
-import type { SeriesRuleControl } from '@/hooks/useSeriesRuleForm';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatExactDistance } from '@/src/plan/units/formatInput';
 import { parseDistance } from '@/src/plan/units/parse';
 
-interface DistanceFieldProps {
-  control: SeriesRuleControl;
-  name: 'distance' | 'from' | 'to';
-  label: string;
-  placeholder?: string;
+import { ParsedTextField } from './ParsedTextField';
+
+interface DistanceFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
 }
 
-export function DistanceField(props: DistanceFieldProps) {
+export function DistanceField<Values extends FieldValues, Output>(
+  props: DistanceFieldProps<Values, Output>,
+) {
   const { distanceSymbol } = useDisplayUnits();
   const formatter = useFormatter();
   return (
     <ParsedTextField
-      unit={distanceSymbol}
       inputMode="decimal"
-
+      unit={distanceSymbol}
       selectTextOnFocus
       parse={(text) => parseDistance(text, formatter.units)}
       formatValue={(distanceM) => formatExactDistance(distanceM, formatter)}
-      style={layout.fill}
       {...props}
     />
   );
