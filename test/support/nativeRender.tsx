@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { i18n } from '@/src/i18n';
 import { createSettingsStore } from '@/src/storage/settingsStore';
+import { createGuidanceStore } from '@/src/store/guidanceStore';
 import { createMemoryKeyValueStore } from '@/test/fakes/memoryStorage';
 
 export const LAYOUT = { width: 390, height: 600 };
@@ -16,13 +17,19 @@ export function layOutViews(measuredViews = new Set()) {
     (node) => node.type === 'View' && node.props.onLayout && !measuredViews.has(node),
   );
   if (views.length === 0) return;
-  act(() => views.forEach((view) => view.props.onLayout({ nativeEvent: { layout: LAYOUT } })));
+  act(() =>
+    views.forEach((view) => view.props.onLayout({ nativeEvent: { layout: LAYOUT }, persist() {} })),
+  );
   layOutViews(new Set([...measuredViews, ...views]));
 }
 
 /** Renders and lays out `element` with default settings and the given `services`. */
 export function renderWithRuntime(element, services = {}) {
-  const runtime = { services, settingsStore: createSettingsStore(createMemoryKeyValueStore()) };
+  const runtime = {
+    services,
+    guidance: { state: createGuidanceStore() },
+    settingsStore: createSettingsStore(createMemoryKeyValueStore()),
+  };
   const queryClient = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
 
   function Providers({ children }) {
