@@ -1,4 +1,5 @@
 import { decodeRoute, encodeRoute } from '@/src/watch/routeEncoding';
+import { buildStraightRoute } from '@/test/support/builders';
 import { buildCues, buildFigureEight, buildSwitchbacks, Outing } from '@/test/support/outing';
 import { buildLaps, buildOutAndBack } from '@/test/support/routeShapes';
 
@@ -31,6 +32,12 @@ export function runEngineScenarios() {
       .travel(680, 900)
       .travel(2104, 2800),
     'join on the return leg': createOuting(outAndBack, [1000, 2004, 2400]).travel(2004, 2450),
+    'wait past the line, and a return from 2.4 km': createOuting(buildStraightRoute(5000), [], {
+      intervalS: 60,
+    })
+      .reportAt(40, { fixCount: 3 })
+      .travel(40, 2400)
+      .travel(2400, 0),
     'stated start': createOuting(outAndBack, [1000, 2004], { startM: 1950 }).travel(2004, 2100),
     'untrue stated start': createOuting(buildOutAndBack(5000), [100], { startM: 7000 }).travel(
       0,

@@ -23,6 +23,8 @@ const ALTERNATIVE_TOLERANCE_M = 40;
 const START_LINE_M = 5;
 /** An athlete in the start zone who averages less than a slow walk is still waiting to start. */
 const MIN_STARTING_SPEED_MPS = 0.5;
+/** Coming back to the start from within this distance restarts race time. */
+const MAX_WARM_UP_M = 2000;
 /** Too short to get from the start zone to a closing stretch, even on a track. */
 const SHORT_GAP_S = 5;
 /** An athlete who resumes within this radius of where they paused has not run a lap meanwhile. */
@@ -58,7 +60,7 @@ function waitBeforeStart(state: EngineState): ProgressUpdate {
 
 /** The real start line can lie some way past the route's first point. */
 function isWaitingToStart(state: EngineState, progressM: number, timeMs: number): boolean {
-  if (progressM > START_ZONE_M) return false;
+  if (state.isStartFinal || progressM > START_ZONE_M) return false;
   if (state.startCrossedAtMs === null || progressM <= START_LINE_M) return true;
   const elapsedS = (timeMs - state.startCrossedAtMs) / 1000;
   return progressM - state.startProgressM < MIN_STARTING_SPEED_MPS * elapsedS;
@@ -80,6 +82,7 @@ function applyTracker(
   if (best.offsetM === null || offsetM > MAX_OFFSET_M) {
     return { state: { ...state, tracker }, confirmedM: null };
   }
+  const isBeyondWarmUp = state.startCrossedAtMs !== null && progressM > MAX_WARM_UP_M;
   const isWaiting = isWaitingToStart(state, progressM, fix.timeMs);
   return {
     state: {
@@ -89,6 +92,7 @@ function applyTracker(
       joinedAtM: best.minDistanceM,
       startCrossedAtMs: isWaiting ? fix.timeMs : state.startCrossedAtMs,
       startProgressM: isWaiting ? progressM : state.startProgressM,
+      isStartFinal: state.isStartFinal || isBeyondWarmUp,
       tracker,
     },
     confirmedM: Math.min(progressM, getMinPlausibleDistanceM(tracker) + ALTERNATIVE_TOLERANCE_M),
@@ -105,7 +109,8 @@ function acquirePosition(route: Route, state: EngineState, fix: UsableFix): Prog
     };
   }
   const expectedM = hasJoined ? state.progressM : resolveStartM(state.progressM, matchingPasses);
-  if (expectedM <= START_ZONE_M && isBeforeStart(route, fix)) return waitBeforeStart(state);
+  const canBeInPen = expectedM <= START_ZONE_M && !state.isStartFinal;
+  if (canBeInPen && isBeforeStart(route, fix)) return waitBeforeStart(state);
   const hypotheses = createHypotheses(matchingPasses, expectedM, state.joinedAtM);
   return applyTracker(route, state, fix, createTracker(hypotheses, fix));
 }
@@ -120,7 +125,8 @@ function trackPosition(
   const update = applyTracker(route, state, fix, updateTracker(route, state.tracker, fix, gapS));
   const wasJustAtStart = state.progressM <= START_ZONE_M && gapS <= SHORT_GAP_S;
   const isAtStart = wasJustAtStart || update.state.progressM <= START_ZONE_M;
-  return isAtStart && isBeforeStart(route, fix) ? waitBeforeStart(state) : update;
+  const canBeInPen = isAtStart && !state.isStartFinal;
+  return canBeInPen && isBeforeStart(route, fix) ? waitBeforeStart(state) : update;
 }
 
 export function updateProgress(route: Route, state: EngineState, fix: UsableFix): ProgressUpdate {

@@ -56,6 +56,8 @@ export const engineStateSchema = z.object({
   startCrossedAtMs: z.number().nullable(),
   /** The progress at `startCrossedAtMs`. */
   startProgressM: z.number(),
+  /** True once the athlete has gone too far for a return to the start to be a new start. */
+  isStartFinal: z.boolean(),
   /** Keyed by cue id, so that cues can be edited during a session. */
   cueRecords: z.record(z.string(), cueRecordSchema),
   /** Time of Start or of the last Resume. Earlier fixes are ignored. */
@@ -91,6 +93,7 @@ export function createEngineState({ startedAtMs, startM = 0 }: StartOptions): En
     joinedAtM: null,
     startCrossedAtMs: null,
     startProgressM: 0,
+    isStartFinal: false,
     cueRecords: {},
     activeSinceMs: startedAtMs,
     lastFix: null,

@@ -45,7 +45,13 @@ export function stepBatch(
 /** Discards the tracked position. The next fix selects the pass nearest to `distanceM`. */
 export function relocate(state: EngineState, distanceM: number): EngineState {
   const { joinedAtM, progressM } = state;
-  const relocated = { ...state, progressM: distanceM, tracker: null, lastAcceptedFix: null };
+  const relocated = {
+    ...state,
+    progressM: distanceM,
+    isStartFinal: false,
+    tracker: null,
+    lastAcceptedFix: null,
+  };
   const correctionM = distanceM - progressM;
   // A correction longer than the distance tracked so far means that the join itself was wrong.
   if (joinedAtM !== null && correctionM > progressM - joinedAtM) {

@@ -98,6 +98,17 @@ describe('startCrossedAtMs', () => {
     expect(state.startCrossedAtMs).toBe(1000);
   });
 
+  it('restarts after a warm-up along the route', () => {
+    const outing = new Outing(straight, []).travel(0, 800).travel(800, 0);
+    expect(outing.state.startCrossedAtMs).toBe(outing.timeMs);
+  });
+
+  it('is kept when the athlete turns back after 2.5 km', () => {
+    const outing = new Outing(laps, []).travel(0, 2500);
+    const { startCrossedAtMs } = outing.state;
+    expect(outing.travel(2500, 0).travel(3000, 2900).state.startCrossedAtMs).toBe(startCrossedAtMs);
+  });
+
   it('is null after joining mid-course', () => {
     expect(new Outing(straight, []).travel(5000, 5200).state.startCrossedAtMs).toBeNull();
   });
