@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,6 +17,7 @@ import { colors } from '@/src/theme';
 
 import { RootStack } from './navigation/RootStack';
 import { navigationRef } from './navigation/routes';
+import { RenderErrorFallback } from './RenderErrorFallback';
 import { StartupGate } from './StartupGate';
 
 const NAVIGATION_THEME: Theme = {
@@ -45,16 +47,18 @@ export function App({ runtime }: { runtime: Runtime }) {
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <StatusBar style="light" />
-              <StartupGate>
-                <NavigationContainer
-                  ref={navigationRef}
-                  theme={NAVIGATION_THEME}
-                  onStateChange={dismissErrorToast}
-                  documentTitle={{ enabled: false }}
-                >
-                  <RootStack />
-                </NavigationContainer>
-              </StartupGate>
+              <ErrorBoundary FallbackComponent={RenderErrorFallback}>
+                <StartupGate>
+                  <NavigationContainer
+                    ref={navigationRef}
+                    theme={NAVIGATION_THEME}
+                    onStateChange={dismissErrorToast}
+                    documentTitle={{ enabled: false }}
+                  >
+                    <RootStack />
+                  </NavigationContainer>
+                </StartupGate>
+              </ErrorBoundary>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </QueryClientProvider>
