@@ -32,7 +32,7 @@ export function useTimelineActions(plan: Plan) {
       }),
     deleteCue: ({ id, title }: Cue) =>
       mutate((latestPlan) => removeCue(latestPlan, id), {
-        onSuccess: () => showToast('success', t('timeline.deleted', { title })),
+        onSuccess: () => showToast('success', t('cueEditor.deleted', { title })),
       }),
     editSeries: (seriesId: string) => navigate('Series', { planId, seriesId }),
     deleteSeries: (seriesId: string) =>

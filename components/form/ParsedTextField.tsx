@@ -12,7 +12,7 @@ interface ParsedTextFieldProps<Values extends FieldValues, Output> extends TextF
   formatValue: (value: number) => string;
 }
 
-/** A FormTextField that shows how its text was read. `hint` shows if the reading adds nothing. */
+/** A FormTextField that shows its parsed value. `hint` shows if that only repeats the text. */
 export function ParsedTextField<Values extends FieldValues, Output>({
   parse,
   formatValue,
@@ -21,13 +21,13 @@ export function ParsedTextField<Values extends FieldValues, Output>({
 }: ParsedTextFieldProps<Values, Output>) {
   const text: string = useWatch({ control: props.control, name: props.name });
   const result = parse(text);
-  const reading = result.isValid ? formatValue(result.value) : null;
-  const repeatsField = reading === `${text} ${props.unit ?? ''}`.trim();
+  const formattedValue = result.isValid ? formatValue(result.value) : null;
+  const repeatsField = formattedValue === `${text} ${props.unit ?? ''}`.trim();
   return (
     <FormTextField
       autoCapitalize="none"
       autoCorrect={false}
-      hint={reading === null || repeatsField ? hint : reading}
+      hint={formattedValue === null || repeatsField ? hint : formattedValue}
       {...props}
     />
   );

@@ -3,7 +3,14 @@ import { buildScriptedFixes } from '@/test/support/fixes';
 import { buildOutAndBack } from '@/test/support/routeShapes';
 
 import { readNotificationTitles, setFailingAlertChannel } from './support/alerts';
-import { getButton, getText, reloadApp, seedPlan, setDiskFull } from './support/app';
+import {
+  getButton,
+  getText,
+  readRecordKeys,
+  reloadApp,
+  seedPlan,
+  setDiskFull,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   emitBatches,
@@ -66,6 +73,7 @@ test('a summary that could not be saved offers Retry', async ({ page }) => {
   await setDiskFull(page, false);
   await getButton(page, 'Retry').tap();
   await expect(getText(page, 'Not saved to History')).toBeHidden();
+  expect(await readRecordKeys(page)).toContainEqual(expect.stringContaining('history'));
 });
 
 test('a failed notification is reported, and the card still shows', async ({ page }) => {

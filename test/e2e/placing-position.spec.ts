@@ -94,6 +94,7 @@ test('nudging moves the cue in steps of 50 m', async ({ page }) => {
 
 test('pulling the sheet down after a move asks first', async ({ page }) => {
   await getButton(page, 'Move later').tap();
+  await getDistanceField(page).tap({ trial: true });
   const field = await getDistanceField(page).boundingBox();
   const handle = { x: field.x + field.width / 2, y: field.y - 12 };
   await performTouch(page, [{ from: handle, to: { ...handle, y: handle.y + 200 } }]);

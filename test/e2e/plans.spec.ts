@@ -52,6 +52,7 @@ test('cancelling the confirmation keeps the plan', async ({ page }) => {
   await getButton(page, 'Delete Test Race').tap();
   await getButton(page, 'Cancel').tap();
 
+  await expect(page.getByRole('dialog')).toBeHidden();
   expect(await readStoredPlans(page)).toHaveLength(1);
 });
 

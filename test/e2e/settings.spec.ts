@@ -41,6 +41,12 @@ test('a new cue takes the default radius', async ({ page }) => {
   await expect(getTextbox(page, 'Trigger radius')).toHaveValue('60');
 });
 
+test('explains notification mirroring', async ({ page }) => {
+  await openTab(page, 'Settings');
+
+  await expect(getText(page, /by mirroring your phone's notifications/)).toBeVisible();
+});
+
 test('the test alert posts one notification', async ({ page }) => {
   await openTab(page, 'Settings');
   await getButton(page, 'Test alert').tap();

@@ -10,14 +10,13 @@ import {
   setDiskFull,
   updateSettings,
 } from './support/app';
+import { getRadio } from './support/delivery';
 import { expect, test } from './support/fixtures';
 import { fillMetricBounds, setWatchState } from './support/watch';
 
 const route = buildStraightRoute(5000);
 const POWER_ALERT = { id: 'alert-1', metric: 'power', low: 200, high: 250 };
 const CYCLING_PLAN = { activity: 'cycle', metricAlert: POWER_ALERT };
-
-const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 async function openMetricAlert(page, planOverrides) {
   await openSeededPlan(page, route, planOverrides);

@@ -5,15 +5,13 @@ import {
   getText,
   navigateTo,
   openTab,
+  readRecordKeys,
   reloadApp,
   seedPlan,
   selectPlanMenuItem,
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { readWatchPayloads, sendToWatch, setWatchState } from './support/watch';
-
-const readRecordKeys = (page) =>
-  page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('cueline:')));
 
 test.beforeEach(async ({ page }) => {
   await sendToWatch(page, await seedPlan(page, buildStraightRoute(5000)));

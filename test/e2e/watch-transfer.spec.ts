@@ -29,6 +29,7 @@ async function timeOutTransfer(page) {
 }
 
 test('shows each step of a transfer, and ends on the watch', async ({ page }) => {
+  await page.clock.setFixedTime(Date.now());
   await startTransfer(page, { roundTripMs: 40_000 });
   await expect(getText(page, 'Transferring the plan')).toBeVisible();
 

@@ -6,7 +6,6 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { QuantityInput } from '@/components/form/QuantityInput';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormatter } from '@/hooks/useSettings';
-import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/src/plan/cue';
 import { REMINDER_DISTANCE_M } from '@/src/plan/delivery/reminder';
 import { spacing } from '@/src/theme';
 
@@ -26,15 +25,13 @@ export function BasicFields({ form }: { form: CueForm }) {
         name="title"
         label={t('cueForm.title')}
         placeholder={t(`cueForm.titlePlaceholder.${content.kind}`)}
-        maxLength={MAX_TITLE_LENGTH}
-        enterKeyHint="done"
       />
       <FormTextField
         control={control}
         name="note"
         label={t('cueForm.note')}
         placeholder={t(content.kind === 'note' ? 'cueForm.notePlaceholder' : 'cueForm.optional')}
-        maxLength={MAX_NOTE_LENGTH}
+
         multiline
       />
       <FieldRow>

@@ -27,7 +27,7 @@ interface GoogleLayersProps extends Pick<RouteMapProps, 'route' | 'cues' | 'onCu
   focusRange: DistanceRange;
   camera: Camera;
   size: Size;
-  /** A marker takes a tap away from the map, so the decorative ones hand it back through this. */
+  /** Markers consume press events, so decorative markers forward them to this callback. */
   onLineTap: (coordinate: Coordinate) => void;
 }
 

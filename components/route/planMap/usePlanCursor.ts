@@ -8,7 +8,7 @@ import { findRoundCenter } from '@/src/route/snapping';
 
 import { useProfileViewport } from '../profile/useProfileViewport';
 
-/** The plan editor's cursor and the range of its profile. Each follows the other out of view. */
+/** The plan editor's cursor and its profile's viewport, with the cursor kept inside the viewport. */
 export function usePlanCursor(route: Route) {
   const { distanceUnitM } = useDisplayUnits();
   const fullRange = getFullRange(route);
