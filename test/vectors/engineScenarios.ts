@@ -31,6 +31,10 @@ export function runEngineScenarios() {
       .travel(800, 680)
       .travel(680, 900)
       .travel(2104, 2800),
+    'warm-up on an out-and-back': createOuting(outAndBack, [1000], { intervalS: 15 })
+      .travel(0, 600)
+      .travel(600, 0)
+      .travel(0, 200),
     'join on the return leg': createOuting(outAndBack, [1000, 2004, 2400]).travel(2004, 2450),
     'wait past the line, and a return from 2.4 km': createOuting(buildStraightRoute(5000), [], {
       intervalS: 60,

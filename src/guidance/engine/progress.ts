@@ -12,6 +12,7 @@ import { MAX_OFFSET_M, projectFix } from './candidates';
 import { countOutliers, getElapsedS } from './fixes';
 import type { EngineState, Tracker, UsableFix } from './state';
 import { createTracker, getMinPlausibleDistanceM, updateTracker } from './tracker';
+import { MAX_WARM_UP_M } from './warmUp';
 
 /** This many outliers that agree with each other are a real change of position. */
 const REACQUISITION_FIX_COUNT = 5;
@@ -23,8 +24,6 @@ const ALTERNATIVE_TOLERANCE_M = 40;
 const START_LINE_M = 5;
 /** An athlete in the start zone who averages less than a slow walk is still waiting to start. */
 const MIN_STARTING_SPEED_MPS = 0.5;
-/** Coming back to the start from within this distance restarts race time. */
-const MAX_WARM_UP_M = 2000;
 /** Too short to get from the start zone to a closing stretch, even on a track. */
 const SHORT_GAP_S = 5;
 /** An athlete who resumes within this radius of where they paused has not run a lap meanwhile. */

@@ -7,6 +7,7 @@ import { type Candidate, scanPasses } from './candidates';
 import { getTransitionCost, MAX_OFFSET_COST, type Movement } from './costs';
 import { getElapsedS } from './fixes';
 import type { Hypothesis, Tracker, UsableFix } from './state';
+import { getEarlyFinishCost } from './warmUp';
 
 /** Position error of even the best fix, since the route's own line is inexact too. */
 const MIN_NOISE_M = 12;
@@ -82,7 +83,9 @@ function extendToPass(
       parent.offsetM === null
         ? getDistanceM(getPositionAt(route, parent.distanceM), getPositionAt(route, pass.distanceM))
         : movement.directM;
-    const transitionCost = getTransitionCost(parent, pass, { ...movement, directM });
+    const transitionCost =
+      getTransitionCost(parent, pass, { ...movement, directM }) +
+      getEarlyFinishCost(route, parent, pass);
     return parent.cost + transitionCost + (rank === 0 ? 0 : HYPOTHESIS_SWITCH_COST);
   });
   const cost = Math.min(...costs);

@@ -55,9 +55,16 @@ describe('the finish', () => {
     expect(new Outing(route, []).travel(0, 1000, { eastM: 100 }).eventLabels).toEqual([]);
   });
 
-  it('is not reached by a warm-up along the opening of an out-and-back', () => {
-    const outing = new Outing(buildOutAndBack(10_000), []).travel(0, 700).travel(700, 0);
-    expect(outing.state).toMatchObject({ status: { type: 'on_course' }, progressM: 0 });
+  it.each([
+    [2500, 500],
+    [2500, 1200],
+    [10_000, 700],
+    [10_000, 1900],
+  ])('of a %d m out-and-back is not reached by a %d m warm-up', (legM, warmUpM) => {
+    const route = buildOutAndBack(legM);
+    const outing = new Outing(route, buildCues(route, [2200]), { noiseM: 6 });
+    outing.travel(0, warmUpM).travel(warmUpM, 0).reportAt(0, { fixCount: 120 }).travel(0, 2300);
+    expect(outing.eventLabels).toEqual(['cue 2200']);
   });
 
   it('is not reached by waiting on the line of a loop', () => {
