@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { MAX_ITEM_LENGTH } from '@/src/plan/cueAction';
 import { capitalizeText } from '@/src/plan/delivery/phrasing';
 import { type CommonDrink, type CommonFood, getItemName } from '@/src/plan/fuel/commonItems';
 
@@ -51,7 +50,6 @@ export function CommonItemPicker<Item extends CommonFood | CommonDrink>({
         label={t('cueForm.item')}
         placeholder={t('cueForm.itemPlaceholder.custom')}
         autoCapitalize="none"
-        maxLength={MAX_ITEM_LENGTH}
       />
     </>
   );

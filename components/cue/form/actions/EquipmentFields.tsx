@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { EQUIPMENT_OPERATIONS, MAX_ITEM_LENGTH } from '@/src/plan/cueAction';
+import { EQUIPMENT_OPERATIONS } from '@/src/plan/cueAction';
 
 import type { CueForm } from '../useCueForm';
 
@@ -29,7 +29,6 @@ export function EquipmentFields({ form: { control, setField } }: { form: CueForm
         label={t('cueForm.item')}
         placeholder={t('cueForm.itemPlaceholder.equipment')}
         autoCapitalize="none"
-        maxLength={MAX_ITEM_LENGTH}
       />
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { HAZARD_TYPES, MAX_ADVICE_LENGTH } from '@/src/plan/cueAction';
+import { HAZARD_TYPES } from '@/src/plan/cueAction';
 
 import type { CueForm } from '../useCueForm';
 
@@ -28,7 +28,6 @@ export function HazardFields({ form: { control, setField } }: { form: CueForm })
         name="hazard.advice"
         label={t('cueForm.advice')}
         placeholder={t('delivery.defaultAdvice')}
-        maxLength={MAX_ADVICE_LENGTH}
       />
     </>
   );
