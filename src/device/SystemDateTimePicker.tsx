@@ -33,7 +33,7 @@ export function SystemDateTimePicker({ label, mode, value, onChange }: DateTimeP
       role="button"
       aria-label={`${label}, ${valueText}`}
       android_ripple={{ color: colors.placeholder }}
-      onPress={() => DateTimePickerAndroid.open({ mode, value, onValueChange })}
+      onPress={() => DateTimePickerAndroid.open({ mode, value, onValueChange, is24Hour: true })}
       style={styles.button}
     >
       <Text style={styles.value}>{valueText}</Text>
