@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useFormatter } from '@/hooks/useSettings';
 import type { ActiveSession } from '@/src/guidance/session/session';
-import { parsePosition } from '@/src/plan/positionText';
+import { parseRelocation } from '@/src/guidance/view/relocation';
 import { createParsedSchema } from '@/src/plan/units/parseResult';
 import { colors } from '@/src/theme';
 
@@ -27,7 +27,7 @@ export function RelocateSheet({ active, onClose }: { active: ActiveSession; onCl
   // Captured on opening, so that the choices do not move under the athlete's finger.
   const [coordinate] = useState(session.engine.lastFix);
   const schema = z.object({
-    distanceM: createParsedSchema((text) => parsePosition(text, route, formatter)),
+    distanceM: createParsedSchema((text) => parseRelocation(text, route, coordinate, formatter)),
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),

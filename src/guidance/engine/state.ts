@@ -54,6 +54,8 @@ export const engineStateSchema = z.object({
   joinedAtM: z.number().nullable(),
   /** Time of the last fix at the start line. Null if the athlete joined mid-course. */
   startCrossedAtMs: z.number().nullable(),
+  /** The `startCrossedAtMs` that a relocation cleared, and the progress before that relocation. */
+  clearedStart: z.object({ timeMs: z.number(), progressM: z.number() }).optional(),
   /** The progress at `startCrossedAtMs`. */
   startProgressM: z.number(),
   /** True once the athlete has gone too far for a return to the start to be a new start. */

@@ -44,7 +44,7 @@ export function stepBatch(
 
 /** Discards the tracked position. The next fix selects the pass nearest to `distanceM`. */
 export function relocate(state: EngineState, distanceM: number): EngineState {
-  const { joinedAtM, progressM } = state;
+  const { joinedAtM, progressM, startCrossedAtMs, clearedStart } = state;
   const relocated = {
     ...state,
     progressM: distanceM,
@@ -53,9 +53,24 @@ export function relocate(state: EngineState, distanceM: number): EngineState {
     lastAcceptedFix: null,
   };
   const correctionM = distanceM - progressM;
+  // A correction back to near the earlier progress reverts a mistyped one.
+  if (clearedStart && Math.abs(distanceM - clearedStart.progressM) < Math.abs(correctionM)) {
+    return {
+      ...relocated,
+      joinedAtM: 0,
+      startCrossedAtMs: clearedStart.timeMs,
+      clearedStart: undefined,
+    };
+  }
   // A correction longer than the distance tracked so far means that the join itself was wrong.
   if (joinedAtM !== null && correctionM > progressM - joinedAtM) {
-    return { ...relocated, joinedAtM: joinedAtM + correctionM, startCrossedAtMs: null };
+    return {
+      ...relocated,
+      joinedAtM: joinedAtM + correctionM,
+      startCrossedAtMs: null,
+      clearedStart:
+        startCrossedAtMs === null ? clearedStart : { timeMs: startCrossedAtMs, progressM },
+    };
   }
   return relocated;
 }

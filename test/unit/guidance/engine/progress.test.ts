@@ -102,6 +102,11 @@ describe('relocate', () => {
     expect(outing.events).toMatchObject([{ type: 'passed', isBeforeJoin: true }]);
   });
 
+  it('restores the start time when a mistyped distance is corrected', () => {
+    const { state } = new Outing(track, []).travel(0, 300);
+    expect(relocate(relocate(state, 1500), 320).startCrossedAtMs).toBe(state.startCrossedAtMs);
+  });
+
   it('keeps the start time when it adds one lost lap', () => {
     const { state } = new Outing(track, []).travel(0, 900);
     expect(relocate(state, 1300).startCrossedAtMs).toBe(state.startCrossedAtMs);
