@@ -11,6 +11,7 @@ import { colors, cueKindColors, spacing } from '@/src/theme';
 import { CueCardChecklist } from './CueCardChecklist';
 import { CueCardFacts } from './CueCardFacts';
 import { CueCardHeadline } from './CueCardHeadline';
+import { useInputDelay } from '@/hooks/useInputDelay';
 
 interface CueCardProps {
   delivery: DeliveryText;
@@ -34,6 +35,7 @@ export function CueCard({
   queuedCount = 0,
 }: CueCardProps) {
   const { t } = useTranslation();
+  const inputDelayStyle = useInputDelay();
   const { kind, checklist, facts } = delivery;
 
   return (
@@ -66,7 +68,7 @@ export function CueCard({
           variant="filled"
           color={cueKindColors[kind]}
           onPress={onDismiss}
-          style={styles.dismissButton}
+          style={[styles.dismissButton, inputDelayStyle]}
         />
       </Footer>
     </View>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/src/theme';
 
 import { useModalBackHandler } from './ModalHost';
+import { useInputDelay } from '@/hooks/useInputDelay';
 
 interface OverlayProps {
   alignment: 'center' | 'flex-end';
@@ -17,6 +18,7 @@ interface OverlayProps {
 /** Content over a dimmed backdrop. Render it directly inside a ModalHost. */
 export function Overlay({ alignment, isCovered = false, onDismiss, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
+  const inputDelayStyle = useInputDelay();
   useModalBackHandler(onDismiss);
 
   return (
@@ -32,7 +34,7 @@ export function Overlay({ alignment, isCovered = false, onDismiss, children }: O
         accessible={false}
         tabIndex={-1}
         onPress={() => onDismiss()}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        style={[StyleSheet.absoluteFill, styles.backdrop, inputDelayStyle]}
       />
       {children}
     </KeyboardAvoidingView>

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,9 +9,7 @@ import { colors } from '@/src/theme';
 
 import type { OverlayName } from './GuidanceOverlay';
 import { QuickAction } from './QuickAction';
-
-/** Pause appears where Start or a card's button just was, so a double tap must not reach it. */
-const INPUT_DELAY_MS = 800;
+import { useInputDelay } from '@/hooks/useInputDelay';
 
 interface GuidanceControlsProps {
   isPaused: boolean;
@@ -29,15 +26,10 @@ export function GuidanceControls({
 }: GuidanceControlsProps) {
   const { t } = useTranslation();
   const { dispatchAction } = useRuntime().guidance;
-  const [acceptsInput, setAcceptsInput] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const inputDelayStyle = useInputDelay(isPaused);
 
   return (
-    <View style={[styles.bar, !acceptsInput && styles.inert]}>
+    <View style={[styles.bar, inputDelayStyle]}>
       <Footer>
         <Row>
           <QuickAction
@@ -84,6 +76,6 @@ export function GuidanceControls({
 
 const styles = StyleSheet.create({
   bar: { borderColor: colors.border, borderTopWidth: 1 },
-  inert: { pointerEvents: 'none' },
+
   button: { flex: 1, minHeight: 52 },
 });

@@ -10,6 +10,7 @@ import type { ActiveSession } from '@/src/guidance/session/session';
 import type { Cue } from '@/src/plan/cue';
 
 const DISMISS_TIMEOUT_MS = 20_000;
+const QUEUED_DISMISS_TIMEOUT_MS = 8000;
 
 interface SessionCueCardProps {
   active: ActiveSession;
@@ -38,11 +39,12 @@ export function SessionCueCard({ active, cue, onDismiss }: SessionCueCardProps) 
     AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
   }, [title, body]);
 
+  const timeoutMs = queuedCount > 0 ? QUEUED_DISMISS_TIMEOUT_MS : DISMISS_TIMEOUT_MS;
   useEffect(() => {
     if (isPinned || isInBackground) return;
-    const timeoutId = setTimeout(() => handleTimeout(), DISMISS_TIMEOUT_MS);
+    const timeoutId = setTimeout(() => handleTimeout(), timeoutMs);
     return () => clearTimeout(timeoutId);
-  }, [isPinned, isInBackground, touchCount]);
+  }, [isPinned, isInBackground, timeoutMs, touchCount]);
 
   return (
     <CueCard

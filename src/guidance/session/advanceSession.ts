@@ -18,6 +18,11 @@ function isFarBehind(engine: EngineState, cue: Cue): boolean {
   return engine.progressM - cue.distanceFromStartM > MAX_BEHIND_M;
 }
 
+/** Hazards sort first. Other cards keep their order. */
+function compareCardPriority(a: Cue, b: Cue): number {
+  return Number(b.kind === 'hazard') - Number(a.kind === 'hazard');
+}
+
 function listCueIds(events: readonly EngineEvent[], type: 'cue' | 'reminder'): string[] {
   return events.flatMap((event) => (event.type === type ? event.cueId : []));
 }
@@ -71,7 +76,7 @@ export function advanceSession(
   return {
     ...session,
     engine,
-    cardCueIds: [...retainedCards, ...dueCues].map((cue) => cue.id),
+    cardCueIds: [...retainedCards, ...dueCues].sort(compareCardPriority).map((cue) => cue.id),
     outbox: [
       ...session.outbox,
       ...announcePassedCues(engine, [...lateCues, ...findCues(plan, listPassedCueIds(events))]),

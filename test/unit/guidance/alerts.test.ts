@@ -149,3 +149,13 @@ describe('off course', () => {
     expect(phone.notifications).toEqual([]);
   });
 });
+
+test("a hazard's card precedes the cards that are due with it", async () => {
+  const cues = [
+    buildCue(route, 300, { id: 'bottle' }),
+    buildCue(route, 300, { id: 'ford', kind: 'hazard' }),
+  ];
+  const { app } = await startGuidance(route, { cues });
+  await app.moveAlongRoute(0, 300);
+  expect(app.getActive().session.cardCueIds).toEqual(['ford', 'bottle']);
+});
