@@ -19,6 +19,7 @@ export function WaypointToolbar({ selection }: { selection: WaypointSelection })
   const listOfKind = (kind: CueKind) => candidates.filter(({ content }) => content.kind === kind);
   const isPartlySuggested = candidates.some(isSuggested) && !candidates.every(isSuggested);
   const selectLabelKey = isPartlySuggested ? 'waypoints.selectSuggested' : 'waypoints.selectAll';
+  const areAllAdded = candidates.every(({ isAdded }) => isAdded);
   const itemKinds = candidates.map(({ content }) => content.kind);
 
   return (
@@ -31,7 +32,7 @@ export function WaypointToolbar({ selection }: { selection: WaypointSelection })
         <Chip
           role="button"
           label={t(selectedCount > 0 ? 'waypoints.deselectAll' : selectLabelKey)}
-          isDisabled={capacity === 0}
+          isDisabled={capacity === 0 || (selectedCount === 0 && areAllAdded)}
           onPress={() => toggleGroup(candidates)}
         />
       </Row>

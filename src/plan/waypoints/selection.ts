@@ -38,6 +38,8 @@ export function toggleSelection(
   const groupIds = new Set(group.map(({ id }) => id));
   const otherIds = new Set([...selectedIds].filter((id) => !groupIds.has(id)));
   if (otherIds.size < selectedIds.size) return otherIds;
-  const additions = group.some(isSuggested) ? group.filter(isSuggested) : group;
+  // Only its own row adds a waypoint for the second time.
+  const eligible = group.length === 1 ? group : group.filter(({ isAdded }) => !isAdded);
+  const additions = group.some(isSuggested) ? group.filter(isSuggested) : eligible;
   return extendSelection(selectedIds, additions, capacity);
 }

@@ -35,6 +35,14 @@ function readWaypoint(node: XmlNode): Waypoint[] {
   ];
 }
 
+/** Empty if the tracks are named differently, since "Leg 1" does not name the whole course. */
+function getSharedTrackName(gpx: readonly XmlNode[]): string {
+  const names = getContents(gpx, 'trk')
+    .map((track) => getText(track, 'name'))
+    .filter(Boolean);
+  return new Set(names).size === 1 ? names[0] : '';
+}
+
 function getNoRouteReason(segmentNodes: readonly XmlNode[], hasWaypoints: boolean): GpxErrorReason {
   if (segmentNodes.some((node) => node.trkpt ?? node.rtept)) return 'no_usable_points';
   return hasWaypoints ? 'waypoints_only' : 'no_points';
@@ -62,7 +70,7 @@ export function parseGpx(bytes: Uint8Array): GpxDocument {
     name:
       getText(gpx, 'metadata', 'name') ||
       getText(gpx, 'name') ||
-      getText(gpx, 'trk', 'name') ||
+      getSharedTrackName(gpx) ||
       getText(gpx, 'rte', 'name'),
     activityType: getText(gpx, 'trk', 'type') || getText(gpx, 'rte', 'type'),
     waypoints,

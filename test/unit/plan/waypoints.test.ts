@@ -194,3 +194,9 @@ describe('negated waypoint text', () => {
     expect(buildContent(fields).kind).toBe(expectedKind);
   });
 });
+
+test('selecting a group skips the waypoints that are already cues', () => {
+  const candidates = listCandidates([buildWaypoint('Hut', 1000), buildWaypoint('Col', 2000)]);
+  const addedCandidates = candidates.map((candidate) => ({ ...candidate, isAdded: true }));
+  expect(toggleSelection(new Set(), addedCandidates, 100)).toEqual(new Set());
+});

@@ -6,6 +6,7 @@ import {
   wrapInGpx,
   wrapInTrack,
 } from '@/test/support/gpxSnippets';
+import { parseGpx } from '@/src/route/gpx/parseGpx';
 
 const ROUTE = '<rte><name>Route</name><rtept lat="1" lon="2"/><rtept lat="3" lon="4"/></rte>';
 
@@ -140,4 +141,17 @@ describe('waypoints', () => {
     expect(document.waypoints).toHaveLength(1000);
     expect(document.skippedWaypointCount).toBe(5);
   });
+});
+
+test('takes no name from tracks that are named differently', () => {
+  const tracks = [1, 2].map(
+    (leg) =>
+      `<trk><name>Leg ${leg}</name><trkseg><trkpt lat="46.00${leg}" lon="7"/></trkseg></trk>`,
+  );
+  expect(parseGpx(new TextEncoder().encode(`<gpx>${tracks.join('')}</gpx>`)).name).toBe('');
+});
+
+test('rejects a route longer than 10,000 km', () => {
+  const xml = '<gpx><rte><rtept lat="46" lon="7"/><rtept lat="-40" lon="170"/></rte></gpx>';
+  expect(() => parseGpx(new TextEncoder().encode(xml))).toThrow('too_long');
 });
