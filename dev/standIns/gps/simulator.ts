@@ -104,7 +104,12 @@ export function createGpsSimulator(clock: VirtualClock, permissions: Permissions
 
     jumpToDistance(distanceM: number): void {
       const track = getTrack();
-      if (track) state.setState({ trackTimeS: getTrackTimeS(track, distanceM) });
+      if (!track) return;
+      const trackTimeS = getTrackTimeS(track, distanceM);
+      // The skipped time elapses too, so that the engine can infer the lap as it does after a tunnel.
+      clock.advanceBy(Math.max(0, trackTimeS - state.getState().trackTimeS) * 1000);
+      lastFixTimeMs = clock.getNowMs();
+      state.setState({ trackTimeS });
     },
 
     /** Plays `recording` in place of the open course; null returns to the course. */
