@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useInputDelay } from '@/hooks/useInputDelay';
 import type { DeliveryText } from '@/src/plan/delivery/deliveryTemplate';
 import { colors, cueKindColors, spacing } from '@/src/theme';
 
 import { CueCardChecklist } from './CueCardChecklist';
 import { CueCardFacts } from './CueCardFacts';
 import { CueCardHeadline } from './CueCardHeadline';
-import { useInputDelay } from '@/hooks/useInputDelay';
 
 interface CueCardProps {
   delivery: DeliveryText;

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useInputDelay } from '@/hooks/useInputDelay';
 import { colors, spacing } from '@/src/theme';
 
 import { useModalBackHandler } from './ModalHost';
-import { useInputDelay } from '@/hooks/useInputDelay';
 
 interface OverlayProps {
   alignment: 'center' | 'flex-end';

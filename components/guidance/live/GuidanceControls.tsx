@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Row } from '@/components/ui/Row';
+import { useInputDelay } from '@/hooks/useInputDelay';
 import { useRuntime } from '@/hooks/useRuntime';
 import { colors } from '@/src/theme';
 
 import type { OverlayName } from './GuidanceOverlay';
 import { QuickAction } from './QuickAction';
-import { useInputDelay } from '@/hooks/useInputDelay';
 
 interface GuidanceControlsProps {
   isPaused: boolean;

@@ -1,3 +1,4 @@
+import { parseGpx } from '@/src/route/gpx/parseGpx';
 import {
   parseGpxText,
   parseSegments,
@@ -6,7 +7,6 @@ import {
   wrapInGpx,
   wrapInTrack,
 } from '@/test/support/gpxSnippets';
-import { parseGpx } from '@/src/route/gpx/parseGpx';
 
 const ROUTE = '<rte><name>Route</name><rtept lat="1" lon="2"/><rtept lat="3" lon="4"/></rte>';
 
