@@ -1,6 +1,6 @@
 // Usage: npm run -s replay < JOBS
 // Replays fixes through the phone's engine. docs/triggering.md describes the format.
-import { createEngineState, engineStateSchema, step } from '@/src/guidance/engine';
+import { createEngineState, engineStateSchema, stepEngine } from '@/src/guidance/engine';
 
 import { type ReplayJob, serveJobs } from './replayProtocol';
 
@@ -12,7 +12,7 @@ function replayJob({ course, startM, fixes, restartAt }: ReplayJob): string {
     if (restartIndices.has(index)) {
       state = engineStateSchema.parse(JSON.parse(JSON.stringify(state)));
     }
-    const result = step(course, state, fix);
+    const result = stepEngine(course, state, fix);
     state = result.state;
     for (const event of result.events) {
       events.push({

@@ -74,7 +74,7 @@ export function createGuidanceController({
     // If the deletion fails, the next load finds the history entry and deletes the session.
     if (!shouldRetryEntry) await Promise.allSettled([sessionStore.delete()]);
     state.setState({ active: null, lastEntry });
-    await locationManager.sync();
+    await locationManager.syncTracking();
   }
 
   /** Saves `active`, delivers its outbox, and ends it if the athlete has finished. */
@@ -96,8 +96,8 @@ export function createGuidanceController({
       await settingsStore.load();
       const stored = await sessionStore.load();
       isLoaded = true;
-      // Without a session, `sync` stops any updates that an earlier process left running.
-      await (stored ? commitSession(stored) : locationManager.sync());
+      // Without a session, `syncTracking` stops any updates that an earlier process left running.
+      await (stored ? commitSession(stored) : locationManager.syncTracking());
     }
     return state.getState().active;
   }
@@ -144,7 +144,7 @@ export function createGuidanceController({
     return runExclusive(processQueuedFixes);
   });
   services.permissions.subscribe(() => {
-    if (isLoaded) void locationManager.sync();
+    if (isLoaded) void locationManager.syncTracking();
   });
   planRepository.subscribe((change) => {
     runWithSession((active) => processPlanChange(active, change)).catch(() =>
@@ -166,7 +166,7 @@ export function createGuidanceController({
         isLoaded = true;
         showToast('error', i18n.t('guidance.restoreFailed'));
       }
-      await locationManager.sync();
+      await locationManager.syncTracking();
     },
 
     startSession: (plan: Plan, route: Route, options: StartOptions) =>
@@ -176,14 +176,14 @@ export function createGuidanceController({
         const session = createSession(services.createId(), plan, clock.getNowMs(), options);
         state.setState(state.getInitialState());
         await commitSession({ session, plan, route });
-        await locationManager.sync();
+        await locationManager.syncTracking();
       }),
 
     dispatchAction: (action: SessionAction) =>
       runWithSession(async (active) => {
         const session = applySessionAction(active, action, clock.getNowMs());
         await commitSession({ ...active, session });
-        if (action.type === 'set_options') await locationManager.sync();
+        if (action.type === 'set_options') await locationManager.syncTracking();
       }),
 
     stopSession: () => runWithSession((active) => endSession(active, 'stopped', clock.getNowMs())),
@@ -192,7 +192,7 @@ export function createGuidanceController({
     discardSession: () =>
       runExclusive(async () => {
         state.setState(state.getInitialState());
-        await locationManager.sync();
+        await locationManager.syncTracking();
         await sessionStore.delete();
       }),
   };

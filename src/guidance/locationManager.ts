@@ -13,7 +13,7 @@ interface LocationState {
   /** Null until first read. */
   readonly permissionState: PermissionState | null;
   readonly reception: Reception;
-  /** Whether the platform rejected the last `sync`. */
+  /** Whether the platform rejected the last `syncTracking`. */
   readonly hasFailed: boolean;
 }
 
@@ -55,14 +55,14 @@ export function createLocationManager(
   }
 
   /** Never rejects: a failure sets `hasFailed`. */
-  async function sync(): Promise<void> {
+  async function syncTracking(): Promise<void> {
     const [result] = await Promise.allSettled([runExclusive(applyRequirements)]);
     state.setState({ hasFailed: result.status === 'rejected' });
   }
 
   return {
     state,
-    sync,
+    syncTracking,
 
     recordFixes(fixes: readonly LocationFix[]): void {
       state.setState(({ reception }) => ({ reception: fixes.reduce(updateReception, reception) }));
@@ -70,7 +70,7 @@ export function createLocationManager(
 
     async requestPermission(kind: PermissionKind): Promise<void> {
       await permissions.request(kind);
-      await sync();
+      await syncTracking();
     },
 
     /** Requests, in order, those of `kinds` that are undetermined, unless location is denied. */
@@ -80,16 +80,16 @@ export function createLocationManager(
         if (permissionState.foregroundLocation === 'denied') break;
         if (permissionState[kind] === 'undetermined') await permissions.request(kind);
       }
-      await sync();
+      await syncTracking();
     },
 
     /** Runs foreground updates without a session, until the returned function is called. */
     startPreview(): () => void {
       previewCount++;
-      void sync();
+      void syncTracking();
       return () => {
         previewCount--;
-        void sync();
+        void syncTracking();
       };
     },
   };

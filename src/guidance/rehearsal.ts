@@ -8,7 +8,7 @@ import { createSchedule } from '@/src/plan/pacing/schedule';
 import { clamp } from '@/src/route/math';
 import { getPositionAt } from '@/src/route/route';
 
-import { createEngineState, type EngineEvent, type EngineState, step } from './engine';
+import { createEngineState, type EngineEvent, type EngineState, stepEngine } from './engine';
 
 /** Only the engine sees this speed; the facts about time come from the plan's schedule. */
 const SIMULATED_SPEED_MPS = 5;
@@ -78,7 +78,7 @@ export function advanceRehearsal(
     const { lat, lon } = getPositionAt(route, distanceM);
     const timeMs = (distanceM / SIMULATED_SPEED_MPS) * 1000;
     const fix = { timeMs, lat, lon, accuracyM: SIMULATED_ACCURACY_M };
-    const { state, events } = step({ route, cues: plan.cues }, engineState, fix);
+    const { state, events } = stepEngine({ route, cues: plan.cues }, engineState, fix);
     engineState = state;
     queuedAlerts = events.flatMap((event) => composeAlerts(context, event));
   }

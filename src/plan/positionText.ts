@@ -65,7 +65,7 @@ export function describeHeading(route: Route, distanceM: number): string {
   return i18n.t(`route.pass.heading.${getCompassPoint(getHeadingDegrees(route, distanceM))}`);
 }
 
-/** "3.0 km, way out" for each of the ascending distances of one spot. */
+/** "3.0 km, way out" for each of the ascending distances of one coordinate. */
 export function describePasses(
   route: Route,
   distancesM: readonly number[],

@@ -103,7 +103,7 @@ export function getHeadingCosine(route: Route, firstM: number, secondM: number):
   return Math.cos(angleDegrees * RADIANS_PER_DEGREE);
 }
 
-/** "way out", "way back" or "pass 2 of 4" for each of the ascending distances of one spot. */
+/** "way out", "way back" or "pass 2 of 4" for each of the ascending distances of one coordinate. */
 export function getPassLabels(route: Route, distancesM: readonly number[]): string[] {
   const [firstM, secondM] = distancesM;
   if (distancesM.length === 2 && getHeadingCosine(route, firstM, secondM) < MAX_OPPOSITE_COSINE) {

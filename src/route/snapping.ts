@@ -95,7 +95,7 @@ function slideTowards(
   return selectClosestDistance(fittingM, originM);
 }
 
-/** Rounds the first of the passes over one spot, and moves the others the same way on the ground. */
+/** Rounds the first of the passes over one coordinate, and moves the others the same way on the ground. */
 function snapPasses(
   route: Route,
   passesM: readonly number[],

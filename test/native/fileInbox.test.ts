@@ -81,12 +81,12 @@ describe('subscribe', () => {
     expect(subscribeToInbox().files).toEqual([]);
   });
 
-  test('deletes leftover copies, but not the launch file', () => {
-    const leftover = writeFile(PICKED_COPY_URI);
+  test('deletes orphaned copies, but not the launch file', () => {
+    const orphanedCopy = writeFile(PICKED_COPY_URI);
     const launchFile = writeFile(OPENED_COPY_URI);
     getLinkingURL.mockReturnValue(OPENED_COPY_URI.replace('/mock', '/private/mock'));
     subscribeToInbox();
-    expect([leftover.exists, launchFile.exists]).toEqual([false, true]);
+    expect([orphanedCopy.exists, launchFile.exists]).toEqual([false, true]);
   });
 
   test('reports a file opened while the app runs', () => {

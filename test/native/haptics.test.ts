@@ -22,18 +22,18 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-it('plays a distinct impact sequence for each pattern on iOS', async () => {
+test('plays a distinct impact sequence for each pattern on iOS', async () => {
   const sequences = new Set();
   for (const pattern of ALERT_PATTERNS) sequences.add((await recordImpacts(pattern)).join());
   expect(sequences.size).toBe(ALERT_PATTERNS.length);
 });
 
-it('plays nothing in the iOS background', async () => {
+test('plays nothing in the iOS background', async () => {
   AppState.currentState = 'background';
   expect(await recordImpacts('urgent')).toEqual([]);
 });
 
-it("vibrates in the notification channel's pattern on Android", async () => {
+test("vibrates in the notification channel's pattern on Android", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
   expect(await recordImpacts('reminder')).toEqual([]);

@@ -33,7 +33,7 @@ beforeEach(() => {
 });
 
 describe('Android channels', () => {
-  it('have a distinct id and vibration for each pattern', async () => {
+  test('have a distinct id and vibration for each pattern', async () => {
     await createNotificationChannels();
     const { calls } = Notifications.setNotificationChannelAsync.mock;
     expect(new Set(calls.map(([id]) => id)).size).toBe(ALERT_PATTERNS.length);
@@ -42,7 +42,7 @@ describe('Android channels', () => {
     );
   });
 
-  it('are created with high importance before a cue is posted on them', async () => {
+  test('are created with high importance before a cue is posted on them', async () => {
     const { trigger } = await postNotification();
     const { setNotificationChannelAsync: setChannel, scheduleNotificationAsync: schedule } =
       Notifications;
@@ -58,7 +58,7 @@ describe('Android channels', () => {
     );
   });
 
-  it('are not created on iOS', async () => {
+  test('are not created on iOS', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
     await postNotification();
     expect(Notifications.setNotificationChannelAsync).not.toHaveBeenCalled();
@@ -66,7 +66,7 @@ describe('Android channels', () => {
 });
 
 describe('post', () => {
-  it('is immediate, time-sensitive and clearable, under the given id', async () => {
+  test('is immediate, time-sensitive and clearable, under the given id', async () => {
     expect(await postNotification()).toEqual({
       identifier: REQUEST.id,
       content: {
@@ -80,18 +80,18 @@ describe('post', () => {
     });
   });
 
-  it('has no sound for a notice, which respects Focus', async () => {
+  test('has no sound for a notice, which respects Focus', async () => {
     const { content } = await postNotification({ pattern: 'notice' });
     expect(content).toMatchObject({ sound: false, interruptionLevel: 'active' });
   });
 
-  it('uses a time interval trigger on the same channel for a delay', async () => {
+  test('uses a time interval trigger on the same channel for a delay', async () => {
     const { trigger } = await postNotification({ delayS: 10 });
     expect(trigger).toEqual({ type: 'timeInterval', seconds: 10, channelId: 'urgent-v1' });
   });
 });
 
-it('presents notifications with sound in the foreground', async () => {
+test('presents notifications with sound in the foreground', async () => {
   createNotifier();
   const [handler] = Notifications.setNotificationHandler.mock.lastCall;
   expect(await handler.handleNotification()).toEqual({
@@ -102,14 +102,14 @@ it('presents notifications with sound in the foreground', async () => {
   });
 });
 
-it('lists the ids of presented notifications', async () => {
+test('lists the ids of presented notifications', async () => {
   Notifications.getPresentedNotificationsAsync.mockResolvedValue([
     { request: { identifier: 'cue-1' } },
   ]);
   expect(await createNotifier().getPresentedIds()).toEqual(['cue-1']);
 });
 
-it('clears scheduled as well as presented notifications', async () => {
+test('clears scheduled as well as presented notifications', async () => {
   await createNotifier().clearAll();
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();

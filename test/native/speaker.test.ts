@@ -26,7 +26,7 @@ beforeEach(() => {
   setIsAudioActiveAsync.mockResolvedValue(undefined);
 });
 
-it('speaks in English over a background session that ducks music and does not record', async () => {
+test('speaks in English over a background session that ducks music and does not record', async () => {
   await createSpeaker().speak('Take 1 gel');
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     interruptionMode: 'duckOthers',
@@ -40,7 +40,7 @@ it('speaks in English over a background session that ducks music and does not re
   );
 });
 
-it.each(['onDone', 'onStopped', 'onError'])(
+test.each(['onDone', 'onStopped', 'onError'])(
   'deactivates the session after %s',
   async (callbackName) => {
     await createSpeaker().speak('Take 1 gel');
@@ -49,7 +49,7 @@ it.each(['onDone', 'onStopped', 'onError'])(
   },
 );
 
-it('keeps the session active until the last queued utterance ends', async () => {
+test('keeps the session active until the last queued utterance ends', async () => {
   const speaker = createSpeaker();
   await Promise.all([speaker.speak('First'), speaker.speak('Second')]);
   await emitSpeechEvent(0, 'onDone');
@@ -58,20 +58,20 @@ it('keeps the session active until the last queued utterance ends', async () => 
   expect(isSessionActive()).toBe(false);
 });
 
-it('deactivates the session when the engine never reports an end', async () => {
+test('deactivates the session when the engine never reports an end', async () => {
   await createSpeaker().speak('Take 1 gel');
   await jest.advanceTimersByTimeAsync(90_000);
   expect(isSessionActive()).toBe(false);
 });
 
-it('still speaks when the session cannot be activated', async () => {
+test('still speaks when the session cannot be activated', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   setIsAudioActiveAsync.mockRejectedValue(new Error('Session is in use'));
   await createSpeaker().speak('Take 1 gel');
   expect(Speech.speak).toHaveBeenCalledTimes(1);
 });
 
-it('holds audio focus with one looping player once Android starts to speak', async () => {
+test('holds audio focus with one looping player once Android starts to speak', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const player = { play: jest.fn() };
   createAudioPlayer.mockReturnValueOnce(player);
@@ -86,7 +86,7 @@ it('holds audio focus with one looping player once Android starts to speak', asy
   expect(player.play).toHaveBeenCalledTimes(2);
 });
 
-it('stops an utterance whose session is still activating', async () => {
+test('stops an utterance whose session is still activating', async () => {
   const speaker = createSpeaker();
   await Promise.all([speaker.speak('Take 1 gel'), speaker.stop()]);
   expect(Speech.stop.mock.invocationCallOrder[0]).toBeGreaterThan(

@@ -1,4 +1,4 @@
-import { createEngineState, step } from '@/src/guidance/engine';
+import { createEngineState, stepEngine } from '@/src/guidance/engine';
 import { offsetCoordinate } from '@/src/route/geo';
 import { getPositionAt } from '@/src/route/route';
 
@@ -64,7 +64,7 @@ export class Outing {
         lon: Number(lon.toFixed(6)),
         accuracyM,
       };
-      const { state, events } = step(this.course, this.state, fix);
+      const { state, events } = stepEngine(this.course, this.state, fix);
       this.state = state;
       this.steps.push({ fix, trueM, state, events });
     }

@@ -24,7 +24,7 @@ export function LocationNotices() {
           title={t('guidance.notice.locationFailed.title')}
           message={t('guidance.notice.locationFailed.message')}
         >
-          <Button label={t('common.retry')} onPress={locationManager.sync} />
+          <Button label={t('common.retry')} onPress={locationManager.syncTracking} />
         </Notice>
       )}
       {checks

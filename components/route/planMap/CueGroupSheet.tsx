@@ -20,7 +20,7 @@ interface CueGroupSheetProps {
   onClose: () => void;
 }
 
-/** Lists a group's cues, since no zoom separates those that share a spot on different laps. */
+/** Lists a group's cues, since no zoom separates those that share a coordinate on different laps. */
 export function CueGroupSheet({ cues, onSelect, onClose }: CueGroupSheetProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();

@@ -21,7 +21,7 @@ interface PassSheetProps {
   onClose: () => void;
 }
 
-/** Asks which of the course's passes over one spot gets the cue. */
+/** Asks which of the course's passes over one coordinate gets the cue. */
 export function PassSheet({ plan, route, distancesM, onSelect, onClose }: PassSheetProps) {
   const { t } = useTranslation();
   const labels = describePasses(route, distancesM, useFormatter());

@@ -1,4 +1,9 @@
-import { createEngineState, type EngineEvent, type EngineState, step } from '@/src/guidance/engine';
+import {
+  createEngineState,
+  type EngineEvent,
+  type EngineState,
+  stepEngine,
+} from '@/src/guidance/engine';
 import { getRaceClock } from '@/src/guidance/session/raceClock';
 import { type DeliveryText, fillDeliveryTemplate } from '@/src/plan/delivery/deliveryTemplate';
 import { createFormatter } from '@/src/plan/units/format';
@@ -82,7 +87,7 @@ export function createWatchTracker(clock: Clock, gps: GpsSimulator, library: Pla
 
     const route = routesByPayload.get(payload) ?? decodeRoute(payload.route);
     routesByPayload.set(payload, route);
-    const { state: engineState, events } = step(
+    const { state: engineState, events } = stepEngine(
       { route, cues: payload.cues },
       session.engineState,
       fix,

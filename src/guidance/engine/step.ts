@@ -11,7 +11,11 @@ import { getLearnedSpeedMps } from './tracker';
 import { triggerCues } from './triggers';
 
 /** Processes one fix. Returns `state` itself if the fix is ignored. */
-export function step(course: Course, state: EngineState, reportedFix: LocationFix): StepResult {
+export function stepEngine(
+  course: Course,
+  state: EngineState,
+  reportedFix: LocationFix,
+): StepResult {
   const fix = toUsableFix(reportedFix);
   if (!fix || !isNewFix(state, fix) || state.status.type === 'finished')
     return { state, events: [] };
@@ -35,7 +39,7 @@ export function stepBatch(
   let state = initialState;
   const events: EngineEvent[] = [];
   for (const fix of fixes.filter(isUsableFix).sort((a, b) => a.timeMs - b.timeMs)) {
-    const result = step(course, state, fix);
+    const result = stepEngine(course, state, fix);
     state = result.state;
     events.push(...result.events);
   }
@@ -43,7 +47,7 @@ export function stepBatch(
 }
 
 /** Discards the tracked position. The next fix selects the pass nearest to `distanceM`. */
-export function relocate(state: EngineState, distanceM: number): EngineState {
+export function relocateProgress(state: EngineState, distanceM: number): EngineState {
   const { joinedAtM, progressM, startCrossedAtMs, clearedStart } = state;
   const relocated = {
     ...state,

@@ -80,8 +80,8 @@ export function composeAlert(
     case 'cue':
     case 'reminder': {
       const [cue] = findCues(active.plan, [announcement.cueId]);
-      const compose = announcement.type === 'cue' ? composeFiredCue : composeReminder;
-      return cue ? compose(active, cue, units) : null;
+      const composeCueAlert = announcement.type === 'cue' ? composeFiredCue : composeReminder;
+      return cue ? composeCueAlert(active, cue, units) : null;
     }
     case 'passed': {
       const cues = findCues(active.plan, announcement.cueIds);

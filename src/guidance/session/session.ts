@@ -4,7 +4,7 @@ import type { Cue } from '@/src/plan/cue';
 import type { Plan } from '@/src/plan/plan';
 import type { Route } from '@/src/route/route';
 
-import { createEngineState, engineStateSchema, relocate } from '../engine';
+import { createEngineState, engineStateSchema, relocateProgress } from '../engine';
 
 /** Identifies one alert. Its text is composed on delivery, which keeps the stored session small. */
 const announcementSchema = z.discriminatedUnion('type', [
@@ -72,7 +72,10 @@ export function createSession(
 /** Pairs `session` with `plan`. On a replaced route, tracking restarts and cue outcomes are kept. */
 export function attachPlan(session: Session, plan: Plan, route: Route): ActiveSession {
   if (session.routeId === plan.routeId) return { session, plan, route };
-  const engine = relocate(session.engine, Math.min(session.engine.progressM, route.distanceM));
+  const engine = relocateProgress(
+    session.engine,
+    Math.min(session.engine.progressM, route.distanceM),
+  );
   return { session: { ...session, engine, routeId: plan.routeId }, plan, route };
 }
 

@@ -1,4 +1,4 @@
-import { relocate, resumeAfterPause } from '../engine';
+import { relocateProgress, resumeAfterPause } from '../engine';
 
 import type { ActiveSession, Session, SessionOptions } from './session';
 
@@ -33,7 +33,7 @@ export function applySessionAction(
     case 'resume':
       return { ...session, isPaused: false, engine: resumeAfterPause(session.engine, nowMs) };
     case 'relocate':
-      return { ...session, engine: relocate(session.engine, action.distanceM) };
+      return { ...session, engine: relocateProgress(session.engine, action.distanceM) };
     case 'set_options':
       return { ...session, ...action.options };
     case 'dismiss_card':

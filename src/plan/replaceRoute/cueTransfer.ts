@@ -11,9 +11,9 @@ export const MIN_SHIFT_M = 50;
 const LOCATION_BOUND_KINDS: readonly CueKind[] = ['aid_station', 'hazard'];
 
 /**
- * - `unmatched`: the new route does not have the cue's spot or pass.
+ * - `unmatched`: the new route does not have the cue's coordinate or pass.
  * - `moved`: the new route passes nearby, and the cue moves onto it.
- * - `shifted`: the spot is the same, and its distance from the start differs.
+ * - `shifted`: the coordinate is the same, and its distance from the start differs.
  */
 export const TRANSFER_STATUSES = ['unmatched', 'moved', 'shifted', 'unchanged'] as const;
 export type TransferStatus = (typeof TRANSFER_STATUSES)[number];

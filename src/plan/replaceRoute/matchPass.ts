@@ -71,7 +71,7 @@ function pairPasses(
 }
 
 /**
- * The distance along the new route of the same spot and pass as `position` on the old route, or
+ * The distance along the new route of the same coordinate and pass as `position` on the old route, or
  * null if there is none. `shiftM` is how far the preceding stretch has shifted along the route.
  */
 export function matchPass(
@@ -85,7 +85,7 @@ export function matchPass(
   for (const search of SEARCHES) {
     const pair = pairPasses(change, position, shiftM, search);
     if (!pair || getOffsetM(pair.newM) < search.minOffsetM) continue;
-    // One pass covers a spot twice beside a turnaround, so prefer the same place within the pass.
+    // One pass covers a coordinate twice beside a turnaround, so prefer the same position within the pass.
     const alignedM = position.distanceFromStartM + (pair.newM - pair.oldM);
     return getOffsetM(alignedM) <= IDENTICAL_OFFSET_M ? alignedM : pair.newM;
   }

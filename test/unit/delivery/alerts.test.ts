@@ -26,7 +26,7 @@ function createServices(permissionStatus = 'granted') {
 }
 
 describe('deliverAlert', () => {
-  it('sends the notification, the haptic pattern and the speech', async () => {
+  test('sends the notification, the haptic pattern and the speech', async () => {
     const { services, senders } = createServices();
     expect(await deliverAlert(services, 'cue-1', ALERT)).toEqual([]);
     expect(senders.notification).toHaveBeenCalledWith({
@@ -38,13 +38,13 @@ describe('deliverAlert', () => {
     expect(senders.speech).toHaveBeenCalledWith('Scree');
   });
 
-  it('does not speak an unspoken alert', async () => {
+  test('does not speak an unspoken alert', async () => {
     const { services, senders } = createServices();
     await deliverAlert(services, 'cue-1', { ...ALERT, speech: null });
     expect(senders.speech).not.toHaveBeenCalled();
   });
 
-  it.each(['notification', 'haptics', 'speech'])(
+  test.each(['notification', 'haptics', 'speech'])(
     'uses the other channels when %s throws',
     async (channel) => {
       const { services, senders } = createServices();
@@ -58,7 +58,7 @@ describe('deliverAlert', () => {
 });
 
 describe('sendTestAlert', () => {
-  it('posts a new notification each time', async () => {
+  test('posts a new notification each time', async () => {
     const { services, senders } = createServices();
     await sendTestAlert(services, ALERT, 'now');
     await sendTestAlert(services, ALERT, 'now');
@@ -66,24 +66,24 @@ describe('sendTestAlert', () => {
     expect(first.id).not.toBe(second.id);
   });
 
-  it('rejects when a channel fails', async () => {
+  test('rejects when a channel fails', async () => {
     const { services, senders } = createServices();
     senders.speech.mockRejectedValue(new Error('Unavailable'));
     await expect(sendTestAlert(services, ALERT, 'now')).rejects.toThrow('speech');
   });
 
-  it.each(['now', 'delayed'])('reports a denied permission for timing "%s"', async (timing) => {
+  test.each(['now', 'delayed'])('reports a denied permission for timing "%s"', async (timing) => {
     const { services } = createServices('denied');
     expect(await sendTestAlert(services, ALERT, timing)).toBe('permission_denied');
   });
 
-  it('hands a delayed notification to the system immediately', async () => {
+  test('hands a delayed notification to the system immediately', async () => {
     const { services, senders } = createServices();
     await sendTestAlert(services, ALERT, 'delayed');
     expect(senders.notification).toHaveBeenCalledWith(expect.objectContaining({ delayS: 10 }));
   });
 
-  it('speaks a delayed alert after 10 seconds', async () => {
+  test('speaks a delayed alert after 10 seconds', async () => {
     const { services, senders } = createServices();
     await sendTestAlert(services, ALERT, 'delayed');
     services.clock.advanceBy(9999);
@@ -92,7 +92,7 @@ describe('sendTestAlert', () => {
     expect(senders.speech).toHaveBeenCalledTimes(1);
   });
 
-  it('does not speak when the app resumes long after the delay', async () => {
+  test('does not speak when the app resumes long after the delay', async () => {
     const { services, senders } = createServices();
     await sendTestAlert(services, ALERT, 'delayed');
     services.clock.advanceBy(60_000);

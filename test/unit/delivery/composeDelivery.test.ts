@@ -11,18 +11,18 @@ import { buildCue, buildPlan, buildStraightRoute } from '@/test/support/builders
 const route = buildStraightRoute(10_000, { spacingM: 100 });
 const formatter = createFormatter('metric');
 
-function compose(cueOverrides, { units = 'metric', laterCues = [], ...moment } = {}) {
+function composeCue(cueOverrides, { units = 'metric', laterCues = [], ...timing } = {}) {
   const cue = buildCue(route, 4000, { title: 'Stop', facts: [], ...cueOverrides });
   const plan = buildPlan(route, { cues: [cue, ...laterCues] });
   return composeDelivery({ plan, route, units }, cue, {
     raceTimeS: null,
     cutoffClockS: null,
-    ...moment,
+    ...timing,
   });
 }
 
 describe('the action', () => {
-  it.each([
+  test.each([
     ['nutrition', {}, 'Take 1 serving. 25 g carbs.'],
     [
       'nutrition',
@@ -62,44 +62,44 @@ describe('the action', () => {
     ['hazard', { type: 'road_crossing', advice: 'Look left!' }, 'Road crossing. Look left!'],
     ['note', {}, ''],
   ])('of a %s cue with %j reads "%s"', (kind, action, expected) => {
-    expect(compose({ kind, action }).notification.body).toBe(expected);
+    expect(composeCue({ kind, action }).notification.body).toBe(expected);
   });
 
-  it('gives volumes in fluid ounces in imperial units', () => {
-    expect(compose({ action: { volumeMl: 473 } }, { units: 'imperial' }).action).toBe(
+  test('gives volumes in fluid ounces in imperial units', () => {
+    expect(composeCue({ action: { volumeMl: 473 } }, { units: 'imperial' }).action).toBe(
       'Drink 16 fl oz',
     );
   });
 
-  it('is summarized by the note when there is none', () => {
+  test('is summarized by the note when there is none', () => {
     const cue = buildCue(route, 0, { kind: 'note', note: 'Relax\nyour arms' });
     expect(summarizeAction(cue, formatter)).toBe('Relax your arms');
   });
 });
 
 describe('the notification', () => {
-  it('names the kind in its title', () => {
-    expect(compose({ kind: 'hazard', title: 'Scree' }).notification.title).toBe('Hazard: Scree');
+  test('names the kind in its title', () => {
+    expect(composeCue({ kind: 'hazard', title: 'Scree' }).notification.title).toBe('Hazard: Scree');
   });
 
-  it('does not repeat a kind that the title begins with', () => {
-    expect(compose({ title: 'Drink 3' }).notification.title).toBe('Drink 3');
+  test('does not repeat a kind that the title begins with', () => {
+    expect(composeCue({ title: 'Drink 3' }).notification.title).toBe('Drink 3');
   });
 
-  it("has the action, the note on one line, then the facts in the athlete's order", () => {
-    const { notification } = compose({
+  test("has the action, the note on one line, then the facts in the athlete's order", () => {
+    const { notification } = composeCue({
       note: 'Walk\nif needed',
       facts: ['distance_to_go', 'distance_done'],
     });
     expect(notification.body).toBe('Drink 250 ml. Walk if needed. 6.0 km to go. 4.0 km done.');
   });
 
-  it('omits a fact that the plan cannot give', () => {
-    const { facts } = compose({ facts: ['plan_delta', 'distance_done'] }, { raceTimeS: 600 });
+  test('omits a fact that the plan cannot give', () => {
+    const { facts } = composeCue({ facts: ['plan_delta', 'distance_done'] }, { raceTimeS: 600 });
     expect(facts).toEqual(['4.0 km done']);
   });
 
-  it("keeps the athlete's text literal, whatever placeholders it resembles", () => {
+  test("keeps the athlete's text literal, whatever placeholders it resembles", () => {
     const token = fc.constantFrom(
       '{{distance}}',
       '{{title}}',
@@ -115,7 +115,7 @@ describe('the notification', () => {
     fc.assert(
       fc.property(text, (title) => {
         const laterCues = [buildCue(route, 5000, { title })];
-        const { notification } = compose(
+        const { notification } = composeCue(
           { title, action: { item: title }, facts: ['next_cue'] },
           { laterCues },
         );
@@ -131,28 +131,28 @@ describe('the notification', () => {
 describe('the reminder', () => {
   const cue = { kind: 'hazard', title: 'Scree', facts: ['distance_done'] };
 
-  it.each([
+  test.each([
     ['metric', 'In 190 m: Scree'],
     ['imperial', 'In 620 ft: Scree'],
   ])('gives the true distance and no facts in %s units', (units, title) => {
-    const { notification } = compose(cue, { units, reminderDistanceM: 188 });
+    const { notification } = composeCue(cue, { units, reminderDistanceM: 188 });
     expect(notification).toEqual({ title, body: 'Take care.' });
   });
 
-  it('has a different pattern from the cue', () => {
-    expect(compose(cue).pattern).toBe('urgent');
-    expect(compose(cue, { reminderDistanceM: 188 }).pattern).toBe('reminder');
+  test('has a different pattern from the cue', () => {
+    expect(composeCue(cue).pattern).toBe('urgent');
+    expect(composeCue(cue, { reminderDistanceM: 188 }).pattern).toBe('reminder');
   });
 });
 
 describe('speech', () => {
   const alert = { strength: 'standard', isSpoken: true };
 
-  it('is off by default', () => {
-    expect(compose({}).speech).toBeNull();
+  test('is off by default', () => {
+    expect(composeCue({}).speech).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['metric', 'Drink 250 millilitres. 1 gram carbs. 6 kilometres to go.'],
     ['imperial', 'Drink 8 fluid ounces. 1 gram carbs. 3.7 miles to go.'],
   ])('says %s units in full', (units, expected) => {
@@ -162,13 +162,13 @@ describe('speech', () => {
       action: { carbohydrateG: 1 },
       facts: ['distance_to_go', 'elapsed_time'],
     };
-    expect(compose(cue, { units, raceTimeS: 3720 }).speech).toBe(
+    expect(composeCue(cue, { units, raceTimeS: 3720 }).speech).toBe(
       `Drink: Bottle. ${expected} 1 hour 2 minutes elapsed.`,
     );
   });
 
-  it("says a reminder's distance in full", () => {
-    const { speech } = compose(
+  test("says a reminder's distance in full", () => {
+    const { speech } = composeCue(
       { kind: 'hazard', title: 'Scree', alert },
       { reminderDistanceM: 200 },
     );
@@ -177,7 +177,7 @@ describe('speech', () => {
 });
 
 describe('the preview', () => {
-  it('counts a moved cue once, at its new position', () => {
+  test('counts a moved cue once, at its new position', () => {
     const cue = buildCue(route, 2000, {
       kind: 'nutrition',
       facts: ['carbohydrate_total', 'distance_done'],
@@ -194,7 +194,7 @@ describe('the preview', () => {
     ]);
   });
 
-  it('shows time facts for an arrival on schedule', () => {
+  test('shows time facts for an arrival on schedule', () => {
     const content = { ...createDefaultContent('note', 50), facts: ['elapsed_time', 'plan_delta'] };
     const placement = { plan: buildPlan(route, { goalTimeS: 3000 }), route, distanceM: 4000 };
     expect(previewDelivery(content, placement, formatter).facts).toEqual([
@@ -204,7 +204,7 @@ describe('the preview', () => {
   });
 });
 
-it.each(CUE_KINDS)('a default %s cue needs only a title', (kind) => {
+test.each(CUE_KINDS)('a default %s cue needs only a title', (kind) => {
   const content = { ...createDefaultContent(kind, 50), title: 'Cue' };
   expect(cueContentSchema.parse(content)).toEqual(content);
 });

@@ -29,7 +29,7 @@ function fillForm(kind, actionDraft, { units = 'metric', ...changes } = {}) {
 }
 
 describe('typed values', () => {
-  it.each([
+  test.each([
     ['nutrition', { amount: '0,5' }, { amount: 0.5 }],
     ['nutrition', { item: ' gel ', carbohydrate: '' }, { item: 'gel', carbohydrateG: 0 }],
     ['nutrition', { sodium: '0.3 g', caffeine: '75mg' }, { sodiumMg: 300, caffeineMg: 75 }],
@@ -57,14 +57,14 @@ describe('typed values', () => {
     expect(content.action).toMatchObject(expected);
   });
 
-  it('reads bare numbers as feet and fluid ounces in imperial units', () => {
+  test('reads bare numbers as feet and fluid ounces in imperial units', () => {
     const { content } = fillForm('drink', { volume: '8' }, { units: 'imperial', radius: '100' });
     expect(content).toMatchObject({ radiusM: 30, action: { volumeMl: 237 } });
   });
 });
 
 describe('errors', () => {
-  it.each([
+  test.each([
     ['nutrition', 'amount', '0', 'Use more than 0.'],
     ['nutrition', 'carbohydrate', '301', 'Use at most 300 g.'],
     ['drink', 'volume', '6 l', 'Use at most 5000 ml.'],
@@ -75,66 +75,72 @@ describe('errors', () => {
     expect(fillForm(kind, { [field]: text }).errors).toEqual({ [`${kind}.${field}`]: message });
   });
 
-  it.each([
+  test.each([
     ['metric', 'Use at least 20 m.'],
     ['imperial', 'Use at least 66 ft.'],
   ])('gives the radius limit in %s units', (units, message) => {
     expect(fillForm('drink', {}, { units, radius: '19' }).errors).toEqual({ radius: message });
   });
 
-  it('reports every invalid field at once', () => {
+  test('reports every invalid field at once', () => {
     const { errors } = fillForm('drink', { volume: 'lots' }, { title: ' ' });
     expect(Object.keys(errors)).toEqual(['title', 'drink.volume']);
   });
 
-  it("ignores another kind's invalid draft", () => {
+  test("ignores another kind's invalid draft", () => {
     expect(fillForm('drink', { volume: 'lots' }, { kind: 'note' }).errors).toEqual({});
   });
 
-  it('keeps the last valid action in the live content', () => {
+  test('keeps the last valid action in the live content', () => {
     const { content } = fillForm('drink', { volume: 'lots' }, { title: 'Bottle' });
     expect(content).toMatchObject({ title: 'Bottle', action: { volumeMl: 250 } });
   });
 });
 
 describe('changing kind', () => {
-  it("brings the new kind's defaults", () => {
+  test("brings the new kind's defaults", () => {
     expect(fillForm('drink', {}, { kind: 'hazard' }).content).toEqual(buildContent('hazard'));
   });
 
-  it("keeps the athlete's own facts, strength and reminder", () => {
+  test("keeps the athlete's own facts, strength and reminder", () => {
     const choices = { facts: ['next_cue'], repeatReminder: false };
     const { content } = fillForm('drink', {}, { ...choices, strength: 'gentle', kind: 'hazard' });
     expect(content).toMatchObject({ ...choices, alert: { strength: 'gentle' } });
   });
 });
 
-it.each(['metric', 'imperial'])('saving an unedited form changes nothing in %s units', (units) => {
-  const { fields, readContent } = MODELS[units];
-  const integerUpTo = (max) => fc.integer({ min: 1, max });
-  const cutoff = fc.oneof(
-    fc.record({ type: fc.constant('elapsed'), elapsedS: integerUpTo(600_000) }),
-    fc.record({ type: fc.constant('clock'), dayOffset: fc.nat(30), minuteOfDay: fc.nat(1439) }),
-  );
-  const actionsByKind = {
-    nutrition: fc.record({
-      amount: integerUpTo(80).map((quarters) => quarters / 4),
-      sodiumMg: fc.option(integerUpTo(5000)),
-    }),
-    drink: fc.record({ volumeMl: fc.integer({ min: 10, max: 5000 }), carbohydrateG: fc.nat(300) }),
-    aid_station: fc.record({ plannedStopS: fc.nat(86_400), cutoff: fc.option(cutoff) }),
-  };
-  const content = fc.oneof(
-    ...Object.entries(actionsByKind).map(([kind, actions]) =>
-      actions.map((action) => buildContent(kind, action)),
-    ),
-  );
+test.each(['metric', 'imperial'])(
+  'saving an unedited form changes nothing in %s units',
+  (units) => {
+    const { fields, readContent } = MODELS[units];
+    const integerUpTo = (max) => fc.integer({ min: 1, max });
+    const cutoff = fc.oneof(
+      fc.record({ type: fc.constant('elapsed'), elapsedS: integerUpTo(600_000) }),
+      fc.record({ type: fc.constant('clock'), dayOffset: fc.nat(30), minuteOfDay: fc.nat(1439) }),
+    );
+    const actionsByKind = {
+      nutrition: fc.record({
+        amount: integerUpTo(80).map((quarters) => quarters / 4),
+        sodiumMg: fc.option(integerUpTo(5000)),
+      }),
+      drink: fc.record({
+        volumeMl: fc.integer({ min: 10, max: 5000 }),
+        carbohydrateG: fc.nat(300),
+      }),
+      aid_station: fc.record({ plannedStopS: fc.nat(86_400), cutoff: fc.option(cutoff) }),
+    };
+    const content = fc.oneof(
+      ...Object.entries(actionsByKind).map(([kind, actions]) =>
+        actions.map((action) => buildContent(kind, action)),
+      ),
+    );
 
-  fc.assert(
-    fc.property(content, fc.integer({ min: 20, max: 200 }), (baseContent, radiusM) => {
-      const saved = { ...baseContent, radiusM };
-      expect(readContent(createFormValues(saved, fields), buildContent('hazard'))).toEqual(saved);
-    }),
-    { numRuns: 500 },
-  );
-});
+    fc.assert(
+      fc.property(content, fc.integer({ min: 20, max: 200 }), (baseContent, radiusM) => {
+        const saved = { ...baseContent, radiusM };
+        expect(readContent(createFormValues(saved, fields), buildContent('hazard'))).toEqual(saved);
+      }),
+      { numRuns: 500 },
+    );
+  },
+);

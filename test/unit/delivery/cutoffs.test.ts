@@ -15,7 +15,7 @@ const buildStation = (distanceM, cutoff) =>
   buildCue(route, distanceM, { kind: 'aid_station', action: { cutoff } });
 
 describe('a clock cutoff in a race that starts at 18:00', () => {
-  it.each([
+  test.each([
     [0, 22, 4],
     [1, 2.5, 8.5],
     [2, 16.5, 46.5],
@@ -26,36 +26,36 @@ describe('a clock cutoff in a race that starts at 18:00', () => {
     },
   );
 
-  it('is unresolved before the start', () => {
+  test('is unresolved before the start', () => {
     expect(resolveCutoffS(buildClockCutoff(0, 17), plan)).toBeNull();
   });
 
-  it('is unresolved once the start time is removed', () => {
+  test('is unresolved once the start time is removed', () => {
     expect(resolveCutoffS(buildClockCutoff(0, 22), { startLocalTime: null })).toBeNull();
   });
 });
 
 describe('inferCutoffDayOffset', () => {
-  it('keeps a time after the start on the first day', () => {
+  test('keeps a time after the start on the first day', () => {
     expect(inferCutoffDayOffset(22 * 60, plan, null, 20_000)).toBe(0);
   });
 
-  it('moves a time before the start past midnight', () => {
+  test('moves a time before the start past midnight', () => {
     expect(inferCutoffDayOffset(2 * 60, plan, null, 40_000)).toBe(1);
   });
 
-  it('follows the previous cutoff', () => {
+  test('follows the previous cutoff', () => {
     const cues = [buildStation(80_000, buildClockCutoff(1, 13))];
     expect(inferCutoffDayOffset(2 * 60, { ...plan, cues }, null, 120_000)).toBe(2);
   });
 
-  it('picks the day nearest the planned arrival', () => {
+  test('picks the day nearest the planned arrival', () => {
     const schedule = createSchedule({ ...plan, goalTimeS: 40 * HOUR_S }, route);
     expect(inferCutoffDayOffset(2 * 60, plan, schedule, 120_000)).toBe(2);
   });
 });
 
-it('findNextCutoff skips stations behind and stations without a cutoff', () => {
+test('findNextCutoff skips stations behind and stations without a cutoff', () => {
   const cues = [
     buildStation(20_000, buildClockCutoff(0, 22)),
     buildStation(30_000, null),

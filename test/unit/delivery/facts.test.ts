@@ -73,11 +73,11 @@ describe.each([
   ['carbohydrate_total', 3000, '44 g carbs so far', '44 g carbs so far'],
   ['carbohydrate_total', 11_000, '59 g carbs so far', '59 g carbs so far'],
 ])('%s at %d m', (kind, distanceM, metricText, imperialText) => {
-  it(`is "${metricText}" in metric units`, () => {
+  test(`is "${metricText}" in metric units`, () => {
     expect(getFact(kind, distanceM)).toBe(metricText);
   });
 
-  it(`is "${imperialText}" in imperial units`, () => {
+  test(`is "${imperialText}" in imperial units`, () => {
     expect(getFact(kind, distanceM, { units: 'imperial' })).toBe(imperialText);
   });
 });
@@ -90,7 +90,7 @@ describe.each([
   const cues = [buildStation(15_000, { cutoff: { type: 'elapsed', elapsedS: 110 * 60 } })];
   const options = { units, route: flatRoute, goalTimeS: 7200, cues };
 
-  it.each([
+  test.each([
     ['elapsed_time', 0.5, 'Just started'],
     ['elapsed_time', 105, '1 h 45 min elapsed'],
     ['plan_delta', 26, '4 min ahead of plan'],
@@ -100,7 +100,7 @@ describe.each([
     expect(getFact(kind, 5000, { ...options, raceTimeS: minutes * 60 })).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [5000, 35, `15 min in hand for the cutoff at ${stationDistance}`],
     [5000, 58, `8 min too slow for the cutoff at ${stationDistance}`],
     [15_000, 100, '10 min inside the cutoff'],
@@ -112,13 +112,13 @@ describe.each([
     );
   });
 
-  it('counts down to the cutoff when there is no goal time', () => {
+  test('counts down to the cutoff when there is no goal time', () => {
     expect(
       getFact('cutoff_margin', 5000, { ...options, goalTimeS: null, cutoffClockS: 35 * 60 }),
     ).toBe(`Cutoff at ${stationDistance} in 1 h 15 min`);
   });
 
-  it.each(['elapsed_time', 'plan_delta', 'cutoff_margin'])(
+  test.each(['elapsed_time', 'plan_delta', 'cutoff_margin'])(
     'omits %s when its clock is unknown',
     (kind) => {
       expect(getFact(kind, 5000, options)).toBeNull();
@@ -129,7 +129,7 @@ describe.each([
 describe('a fact that the plan cannot give', () => {
   const clockCutoff = { type: 'clock', dayOffset: 0, minuteOfDay: 600 };
 
-  it.each([
+  test.each([
     ['climb_ahead', 'elevation', { route: routeWithoutElevation }],
     ['ascent_left', 'elevation', { route: routeWithoutElevation }],
     ['plan_delta', 'goal_time', {}],
@@ -141,13 +141,13 @@ describe('a fact that the plan cannot give', () => {
     expect(getFact(kind, 3000, options)).toEqual({ requirement });
   });
 
-  it('does not call the rest of the course flat when its elevation is missing', () => {
+  test('does not call the rest of the course flat when its elevation is missing', () => {
     const getElevationM = (distanceM) => (distanceM < 8000 ? 100 : NaN);
     const route = buildStraightRoute(20_000, { spacingM: 200, getElevationM });
     expect(getFact('climb_ahead', 3000, { route })).toEqual({ requirement: 'elevation' });
   });
 
-  it('still gives the distance to the next aid station without elevation', () => {
+  test('still gives the distance to the next aid station without elevation', () => {
     expect(getFact('next_aid_station', 3000, { route: routeWithoutElevation })).toBe(
       'Next aid in 8.0 km',
     );

@@ -15,7 +15,7 @@ const buildGel = (distanceM, action = {}) =>
   buildCue(route, distanceM, { kind: 'nutrition', action: { item: 'gel', ...action } });
 const buildStation = (distanceM, action) =>
   buildCue(route, distanceM, { kind: 'aid_station', title: 'Hut', action });
-const summarize = (cues, goalTimeS = GOAL_TIME_S) =>
+const summarizeCues = (cues, goalTimeS = GOAL_TIME_S) =>
   summarizeFuel(buildPlan(route, { cues, goalTimeS }), route);
 
 const CUES = [
@@ -25,8 +25,8 @@ const CUES = [
 ];
 
 describe('intake', () => {
-  it('totals servings and drinks', () => {
-    expect(summarize(CUES).total).toEqual({
+  test('totals servings and drinks', () => {
+    expect(summarizeCues(CUES).total).toEqual({
       carbohydrateG: 120,
       fluidMl: 500,
       sodiumMg: 200,
@@ -34,8 +34,8 @@ describe('intake', () => {
     });
   });
 
-  it('averages over the goal time', () => {
-    expect(summarize(CUES).hourlyAverage).toEqual({
+  test('averages over the goal time', () => {
+    expect(summarizeCues(CUES).hourlyAverage).toEqual({
       carbohydrateG: 48,
       fluidMl: 200,
       sodiumMg: 80,
@@ -43,30 +43,30 @@ describe('intake', () => {
     });
   });
 
-  it('has no hourly figures without a goal time', () => {
-    expect(summarize(CUES, null)).toMatchObject({ hours: null, hourlyAverage: null });
+  test('has no hourly figures without a goal time', () => {
+    expect(summarizeCues(CUES, null)).toMatchObject({ hours: null, hourlyAverage: null });
   });
 
-  it('charts each hour against the target, prorated for the last half hour', () => {
-    expect(listHourlyBars(summarize(CUES).hours, 'carbohydrateG', 60)).toEqual([
+  test('charts each hour against the target, prorated for the last half hour', () => {
+    expect(listHourlyBars(summarizeCues(CUES).hours, 'carbohydrateG', 60)).toEqual([
       { endS: 3600, value: 80, isBelowTarget: false, valueFraction: 1, targetFraction: 0.75 },
       { endS: 7200, value: 0, isBelowTarget: true, valueFraction: 0, targetFraction: 0.75 },
       { endS: 9000, value: 40, isBelowTarget: false, valueFraction: 0.5, targetFraction: 0.375 },
     ]);
   });
 
-  it('gives equal hours for a gel every 30 minutes', () => {
-    const { hours } = summarize(
+  test('gives equal hours for a gel every 30 minutes', () => {
+    const { hours } = summarizeCues(
       [5000, 10_001, 15_000, 19_999].map((distanceM) => buildGel(distanceM)),
     );
     expect(hours.map(({ intake }) => intake.carbohydrateG)).toEqual([50, 50, 0]);
   });
 
-  it('assigns every cue to exactly one hour', () => {
+  test('assigns every cue to exactly one hour', () => {
     const distancesM = fc.array(fc.oneof(fc.nat(25_000), fc.constant(route.distanceM)));
     fc.assert(
       fc.property(distancesM, fc.integer({ min: 60, max: 40_000 }), (distances, goalTimeS) => {
-        const { hours } = summarize(
+        const { hours } = summarizeCues(
           sortCues(distances.map((distanceM) => buildGel(distanceM))),
           goalTimeS,
         );
@@ -78,30 +78,30 @@ describe('intake', () => {
 });
 
 describe('the longest gap', () => {
-  it('without fuel counts a drink that has carbohydrate', () => {
-    expect(summarize(CUES).fuelGap).toEqual({
+  test('without fuel counts a drink that has carbohydrate', () => {
+    expect(summarizeCues(CUES).fuelGap).toEqual({
       fromM: 8000,
       toM: 21_000,
       durationS: expect.closeTo(78 * 60),
     });
   });
 
-  it('without drink can end at the finish', () => {
-    expect(summarize(CUES, null).drinkGap).toEqual({
+  test('without drink can end at the finish', () => {
+    expect(summarizeCues(CUES, null).drinkGap).toEqual({
       fromM: 8000,
       toM: route.distanceM,
       durationS: null,
     });
   });
 
-  it('is split by an aid station only for what it offers', () => {
-    const { fuelGap, drinkGap } = summarize([buildStation(15_000, { services: ['water'] })]);
+  test('is split by an aid station only for what it offers', () => {
+    const { fuelGap, drinkGap } = summarizeCues([buildStation(15_000, { services: ['water'] })]);
     expect([fuelGap.toM, drinkGap.toM]).toEqual([route.distanceM, 15_000]);
   });
 
-  it('is measured in time when there is a goal time', () => {
+  test('is measured in time when there is a goal time', () => {
     const longStop = buildStation(20_000, { services: [], plannedStopS: 3600 });
-    expect(summarize([buildGel(15_000), longStop]).fuelGap.fromM).toBe(15_000);
+    expect(summarizeCues([buildGel(15_000), longStop]).fuelGap.fromM).toBe(15_000);
   });
 });
 
@@ -112,19 +112,21 @@ describe('cutoffs', () => {
     buildStation(20_000, { cutoff: { type: 'elapsed', elapsedS: 7200 } }),
   ];
 
-  it('have margins that include earlier stops', () => {
-    expect(summarize(stations).cutoffChecks.map(({ marginS }) => marginS)).toEqual([600, -300]);
+  test('have margins that include earlier stops', () => {
+    expect(summarizeCues(stations).cutoffChecks.map(({ marginS }) => marginS)).toEqual([600, -300]);
   });
 
-  it('are missed when the planned arrival is later', () => {
-    expect(summarize(stations).missedCutoffs.map(({ cue }) => cue)).toEqual([stations[1]]);
+  test('are missed when the planned arrival is later', () => {
+    expect(summarizeCues(stations).missedCutoffs.map(({ cue }) => cue)).toEqual([stations[1]]);
   });
 
-  it('are listed as unresolved for a clock time without a start time', () => {
+  test('are listed as unresolved for a clock time without a start time', () => {
     const station = buildStation(10_000, {
       cutoff: { type: 'clock', dayOffset: 0, minuteOfDay: 600 },
     });
-    expect(summarize([station]).cutoffChecks).toMatchObject([{ isResolved: false, marginS: null }]);
+    expect(summarizeCues([station]).cutoffChecks).toMatchObject([
+      { isResolved: false, marginS: null },
+    ]);
   });
 });
 
@@ -132,7 +134,7 @@ describe('the carry list', () => {
   const listLegs = (cues, units = 'metric') =>
     listCarryLegs(buildPlan(route, { cues }), createFormatter(units));
 
-  it.each(['drop_bag', 'crew'])('restarts at a station with %s', (service) => {
+  test.each(['drop_bag', 'crew'])('restarts at a station with %s', (service) => {
     const cues = sortCues([...CUES, buildGel(6000), buildStation(21_000, { services: [service] })]);
     expect(listLegs(cues)).toEqual([
       { title: 'Start', fromM: 0, toM: 21_000, items: ['3 gels', '500 ml to drink'] },
@@ -140,18 +142,18 @@ describe('the carry list', () => {
     ]);
   });
 
-  it('does not restart at other stations', () => {
+  test('does not restart at other stations', () => {
     expect(listLegs([buildStation(9000, { services: ['water', 'food'] })])).toHaveLength(1);
   });
 
-  it('groups unnamed items by their unnumbered title', () => {
+  test('groups unnamed items by their unnumbered title', () => {
     const cues = [1, 2].map((number) =>
       buildCue(route, number * 1000, { kind: 'nutrition', title: `Flapjack ${number}` }),
     );
     expect(listLegs(cues)[0].items).toEqual(['2 × Flapjack']);
   });
 
-  it('lists equipment to put on once, and none that is only taken off', () => {
+  test('lists equipment to put on once, and none that is only taken off', () => {
     const cues = [
       { operation: 'take_off', item: 'gloves' },
       { operation: 'put_on', item: 'jacket' },
@@ -160,7 +162,7 @@ describe('the carry list', () => {
     expect(listLegs(cues)[0].items).toEqual(['jacket']);
   });
 
-  it.each([
+  test.each([
     ['metric', '1.25 L of water'],
     ['imperial', '42 fl oz of water'],
   ])('gives volumes in %s units', (units, expected) => {

@@ -23,16 +23,16 @@ const buildContent = (title, overrides = {}) => ({
 const getBuiltInPreset = (title) => builtInPresets.find(({ content }) => content.title === title);
 
 describe('presets', () => {
-  it.each(builtInPresets)('built-in $id is a complete cue', ({ content }) => {
+  test.each(builtInPresets)('built-in $id is a complete cue', ({ content }) => {
     expect(cueContentSchema.parse(content)).toEqual(content);
   });
 
-  it("offers the athlete's version in place of a built-in preset", () => {
+  test("offers the athlete's version in place of a built-in preset", () => {
     const ownGel = createPreset(buildContent('gel'));
     expect(listOfferedPresets([ownGel], 50)).toEqual([ownGel, ...builtInPresets.slice(1)]);
   });
 
-  it('keeps a typed title and note', () => {
+  test('keeps a typed title and note', () => {
     const draft = buildContent('Bridge', { note: 'On the left' });
     expect(mergePreset(getBuiltInPreset('Water'), draft, builtInPresets)).toMatchObject({
       kind: 'drink',
@@ -41,19 +41,19 @@ describe('presets', () => {
     });
   });
 
-  it('replaces the title that another preset supplied', () => {
+  test('replaces the title that another preset supplied', () => {
     const draft = getBuiltInPreset('Gel').content;
     expect(mergePreset(getBuiltInPreset('Water'), draft, builtInPresets).title).toBe('Water');
   });
 
-  it("keeps a station's cutoff", () => {
+  test("keeps a station's cutoff", () => {
     const draft = buildCue(route, 0, { kind: 'aid_station', action: { cutoff: CUTOFF } });
     expect(mergePreset(getBuiltInPreset('Drop bag'), draft, builtInPresets).action.cutoff).toEqual(
       CUTOFF,
     );
   });
 
-  it('does not carry a cutoff to other courses', () => {
+  test('does not carry a cutoff to other courses', () => {
     const station = buildCue(route, 0, { kind: 'aid_station', action: { cutoff: CUTOFF } });
     expect(createPreset(station).content.action.cutoff).toBeNull();
   });
@@ -62,14 +62,14 @@ describe('presets', () => {
 describe('the preset store', () => {
   const listContents = async (store) => (await store.list()).map(({ content }) => content);
 
-  it('overwrites a preset of the same kind and title', async () => {
+  test('overwrites a preset of the same kind and title', async () => {
     const store = createPresetStore(createMemoryKeyValueStore());
     await store.save({ content: buildContent('Bar') });
     await store.save({ content: buildContent('bar', { note: 'Half' }) });
     expect(await listContents(store)).toEqual([buildContent('bar', { note: 'Half' })]);
   });
 
-  it('leaves no copy behind after a rename', async () => {
+  test('leaves no copy behind after a rename', async () => {
     const store = createPresetStore(createMemoryKeyValueStore());
     await store.save({ content: buildContent('Bar') });
     const [{ id }] = await store.list();
@@ -77,7 +77,7 @@ describe('the preset store', () => {
     expect(await listContents(store)).toEqual([buildContent('Flapjack')]);
   });
 
-  it('lists the other presets when one is damaged', async () => {
+  test('lists the other presets when one is damaged', async () => {
     const store = createPresetStore(
       createMemoryKeyValueStore(new Map([['cueline:preset:x', '{']])),
     );
@@ -96,17 +96,17 @@ describe('applyDeliveryToKind', () => {
   const applyToCue = (content, cue) =>
     applyDeliveryToKind(buildPlan(route, { cues: [cue] }), content).cues[0];
 
-  it('changes only the action, facts and alert', () => {
+  test('changes only the action, facts and alert', () => {
     const cue = buildCue(route, 2000);
     expect(applyToCue(source, cue)).toEqual({ ...cue, ...delivery });
   });
 
-  it('leaves other kinds unchanged', () => {
+  test('leaves other kinds unchanged', () => {
     const cue = buildCue(route, 2000, { kind: 'hazard' });
     expect(applyToCue(source, cue)).toBe(cue);
   });
 
-  it("keeps each station's services and cutoff", () => {
+  test("keeps each station's services and cutoff", () => {
     const content = buildCue(route, 1000, { kind: 'aid_station', action: { plannedStopS: 120 } });
     const cue = buildCue(route, 2000, {
       kind: 'aid_station',
@@ -115,7 +115,7 @@ describe('applyDeliveryToKind', () => {
     expect(applyToCue(content, cue).action).toEqual({ ...cue.action, plannedStopS: 120 });
   });
 
-  it('updates series templates, so that editing a series does not revert it', () => {
+  test('updates series templates, so that editing a series does not revert it', () => {
     const plan = buildPlan(route, {
       series: [{ id: 'series-1', template: createDefaultContent('drink', 50) }],
     });

@@ -24,7 +24,7 @@ const buildPath = (text) =>
     { lat: 0, lon: 7 },
   );
 
-test('cues after a detour keep their spot at a greater distance', () => {
+test('cues after a detour keep their coordinate at a greater distance', () => {
   const detour = buildPath('0,0 0,2000 500,2000 500,4000 0,4000 0,8000');
   expect(transferDistances(buildPath('0,0 0,8000'), detour, [1000, 6000])).toEqual([
     'unchanged 1000',
@@ -95,7 +95,7 @@ test("a cue at a loop's finish stays there when the start moves", () => {
   ]);
 });
 
-test('cues keep their spot on a reversed course', () => {
+test('cues keep their coordinate on a reversed course', () => {
   expect(transferDistances(buildPath('0,0 0,8000'), buildPath('0,8000 0,0'), [1000, 3000])).toEqual(
     ['shifted 7000', 'shifted 5000'],
   );

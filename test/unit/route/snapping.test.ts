@@ -131,7 +131,7 @@ describe('resolveMapTap', () => {
     );
   });
 
-  test('puts the two passes of an out-and-back at one spot', () => {
+  test('puts the two passes of an out-and-back at one coordinate', () => {
     const route = buildOutAndBack(10_400);
     fc.assert(
       fc.property(

@@ -1,4 +1,4 @@
-import { createEngineState, step, stepBatch } from '@/src/guidance/engine';
+import { createEngineState, stepEngine, stepBatch } from '@/src/guidance/engine';
 import { buildStraightRoute } from '@/test/support/builders';
 import { buildCues, Outing } from '@/test/support/outing';
 import { buildOutAndBack } from '@/test/support/routeShapes';
@@ -11,11 +11,13 @@ describe('step', () => {
   const state = createEngineState({ startedAtMs: 1000 });
   const fix = { timeMs: 2000, lat: cues[0].lat, lon: cues[0].lon, accuracyM: 50 };
 
-  it('accepts an accuracy of exactly 50 m', () => {
-    expect(step(course, state, fix).events).toEqual([{ type: 'cue', cueId: '500', timeMs: 2000 }]);
+  test('accepts an accuracy of exactly 50 m', () => {
+    expect(stepEngine(course, state, fix).events).toEqual([
+      { type: 'cue', cueId: '500', timeMs: 2000 },
+    ]);
   });
 
-  it.each([
+  test.each([
     { accuracyM: 50.1 },
     { accuracyM: null },
     { accuracyM: 0 },
@@ -27,34 +29,34 @@ describe('step', () => {
     { timeMs: NaN },
     { timeMs: 999 },
   ])('ignores a fix with %p', (overrides) => {
-    expect(step(course, state, { ...fix, ...overrides })).toEqual({ state, events: [] });
+    expect(stepEngine(course, state, { ...fix, ...overrides })).toEqual({ state, events: [] });
   });
 
-  it.each([2000, 1500])('ignores a fix at %d ms after one at 2000 ms', (timeMs) => {
-    const { state: advanced } = step(course, state, fix);
-    expect(step(course, advanced, { ...fix, timeMs }).state).toBe(advanced);
+  test.each([2000, 1500])('ignores a fix at %d ms after one at 2000 ms', (timeMs) => {
+    const { state: advanced } = stepEngine(course, state, fix);
+    expect(stepEngine(course, advanced, { ...fix, timeMs }).state).toBe(advanced);
   });
 });
 
 describe('outliers', () => {
-  it('fire nothing when a spike lands on a cue', () => {
+  test('fire nothing when a spike lands on a cue', () => {
     const outing = new Outing(route, cues).travel(0, 380).reportAt(500).travel(388, 420);
     expect(outing.eventLabels).toEqual([]);
   });
 
-  it.each([1, 10, 60])('are believed on the fifth that agrees, %d s apart', (intervalS) => {
+  test.each([1, 10, 60])('are believed on the fifth that agrees, %d s apart', (intervalS) => {
     const outing = new Outing(route, cues, { intervalS }).travel(0, 240);
     expect(outing.reportAt(5000, { fixCount: 4 }).eventLabels).toEqual([]);
     expect(outing.reportAt(5000).eventLabels).toEqual(['passed 500', 'cue 5000']);
   });
 
-  it('do not include the return from a small spike', () => {
+  test('do not include the return from a small spike', () => {
     const outing = new Outing(buildOutAndBack(2000, { gapM: 40 }), []).travel(0, 1000);
     outing.reportAt(1000, { eastM: -50 }).reportAt(1000, { eastM: 35, fixCount: 10 });
     expect(outing.state.progressM).toBeCloseTo(1000, 0);
   });
 
-  it('are not believed while they disagree', () => {
+  test('are not believed while they disagree', () => {
     const outing = new Outing(route, cues).travel(0, 200);
     for (const distanceM of [5000, 7000, 5000, 7000, 5000, 7000]) outing.reportAt(distanceM);
     expect(outing.state.progressM).toBeCloseTo(200, 0);
@@ -62,14 +64,14 @@ describe('outliers', () => {
 });
 
 describe('a jump slow enough to be possible', () => {
-  it.each([1, 60])('is followed within five fixes that are %d s apart', (intervalS) => {
+  test.each([1, 60])('is followed within five fixes that are %d s apart', (intervalS) => {
     const outing = new Outing(route, cues, { intervalS }).travel(0, 240).skipTime(200);
     expect(outing.reportAt(5000, { fixCount: 5 }).eventLabels).toEqual(['passed 500', 'cue 5000']);
   });
 });
 
 describe('stepBatch', () => {
-  it('processes a reversed batch with duplicates like the ordered fixes', () => {
+  test('processes a reversed batch with duplicates like the ordered fixes', () => {
     const outing = new Outing(route, cues).travel(0, 800);
     const fixes = outing.steps.map(({ fix }) => fix).reverse();
     const result = stepBatch(course, createEngineState({ startedAtMs: 0 }), [...fixes, ...fixes]);

@@ -4,8 +4,8 @@ import {
   createEngineState,
   engineStateSchema,
   getCueOutcome,
-  relocate,
-  step,
+  relocateProgress,
+  stepEngine,
 } from '@/src/guidance/engine';
 import { sortCues } from '@/src/plan/cue';
 import { getDistanceM, offsetCoordinate } from '@/src/route/geo';
@@ -54,13 +54,13 @@ function replayRuns(course, runs, prepareState = (state) => state) {
   let timeMs = 0;
   for (const { fraction, speedMps, eastM, accuracyM, gapS, fixCount, isRelocated } of runs) {
     const fromM = fraction * course.route.distanceM;
-    if (isRelocated) state = relocate(state, fromM);
+    if (isRelocated) state = relocateProgress(state, fromM);
     timeMs += 1000 * gapS;
     for (let index = 0; index < fixCount; index++) {
       timeMs += 1000;
       const position = getPositionAt(course.route, fromM + speedMps * index);
       const fix = { ...offsetCoordinate(position, eastM, 0), timeMs, accuracyM };
-      const result = step(course, prepareState(state), fix);
+      const result = stepEngine(course, prepareState(state), fix);
       state = result.state;
       events.push(...result.events.map((event) => ({ ...event, fix })));
     }
@@ -69,7 +69,7 @@ function replayRuns(course, runs, prepareState = (state) => state) {
 }
 
 describe('under any order of fixes', () => {
-  it('emits each event of a cue at most once, across restarts', () => {
+  test('emits each event of a cue at most once, across restarts', () => {
     fc.assert(
       fc.property(courseArbitrary, runsArbitrary, (course, runs) => {
         const labels = replayRuns(course, runs, restoreState)
@@ -80,7 +80,7 @@ describe('under any order of fixes', () => {
     );
   });
 
-  it('emits the same events with and without restarts', () => {
+  test('emits the same events with and without restarts', () => {
     fc.assert(
       fc.property(courseArbitrary, runsArbitrary, (course, runs) => {
         expect(replayRuns(course, runs, restoreState)).toEqual(replayRuns(course, runs));
@@ -88,7 +88,7 @@ describe('under any order of fixes', () => {
     );
   });
 
-  it('fires a cue only on an accurate fix within its radius', () => {
+  test('fires a cue only on an accurate fix within its radius', () => {
     fc.assert(
       fc.property(courseArbitrary, runsArbitrary, (course, runs) => {
         const cueEvents = replayRuns(course, runs).filter(({ type }) => type === 'cue');
@@ -103,7 +103,7 @@ describe('under any order of fixes', () => {
 });
 
 describe('on any route', () => {
-  it('leaves no cue pending far behind the athlete', () => {
+  test('leaves no cue pending far behind the athlete', () => {
     fc.assert(
       fc.property(courseArbitrary, ({ route, cues }) => {
         const { state } = new Outing(route, cues, { intervalS: 8 }).travel(0, route.distanceM);

@@ -8,22 +8,22 @@ const outAndBack = buildOutAndBack(10_500);
 const laps = buildLaps(3000, 3);
 
 describe('the first fix', () => {
-  it.each([0, 300, 10_000, 21_000])('fires a cue at %d m from 30 m away', (distanceM) => {
+  test.each([0, 300, 10_000, 21_000])('fires a cue at %d m from 30 m away', (distanceM) => {
     const outing = new Outing(straight, buildCues(straight, [distanceM]));
     expect(outing.reportAt(distanceM, { eastM: 30 }).eventLabels).toEqual([`cue ${distanceM}`]);
   });
 
-  it('selects the earliest pass', () => {
+  test('selects the earliest pass', () => {
     const outing = new Outing(outAndBack, buildCues(outAndBack, [3000, 18_000]));
     expect(outing.reportAt(18_000).eventLabels).toEqual(['cue 3000']);
   });
 
-  it('is not overruled by noise while the athlete stands', () => {
+  test('is not overruled by noise while the athlete stands', () => {
     const outing = new Outing(outAndBack, buildCues(outAndBack, [18_000]), { noiseM: 10 });
     expect(outing.reportAt(3000, { fixCount: 600 }).eventLabels).toEqual([]);
   });
 
-  it('is overruled by the direction of travel, which also corrects joinedAtM', () => {
+  test('is overruled by the direction of travel, which also corrects joinedAtM', () => {
     const outing = new Outing(outAndBack, buildCues(outAndBack, [9000])).travel(18_000, 18_250);
     expect(outing.state.joinedAtM).toBeCloseTo(18_000, 0);
     expect(outing.events).toMatchObject([{ type: 'passed', isBeforeJoin: true }]);
@@ -31,12 +31,12 @@ describe('the first fix', () => {
 });
 
 describe('a stated start', () => {
-  it('selects the pass nearest to it', () => {
+  test('selects the pass nearest to it', () => {
     const { state } = new Outing(outAndBack, [], { startM: 17_500 }).reportAt(18_000);
     expect(state.progressM).toBeCloseTo(18_000, 0);
   });
 
-  it('is disregarded when no pass is near it', () => {
+  test('is disregarded when no pass is near it', () => {
     const { state } = new Outing(outAndBack, [], { startM: 15_000 }).reportAt(0);
     expect(state.progressM).toBe(0);
   });
@@ -45,13 +45,18 @@ describe('a stated start', () => {
 describe('before the start', () => {
   const cues = buildCues(laps, [20, 2900, 8900], { radiusM: 200 });
 
-  it.each([40, 120, 450])('nothing happens in a pen %d m back on the closing stretch', (backM) => {
-    const outing = new Outing(laps, cues, { noiseM: 7 }).reportAt(3000 - backM, { fixCount: 600 });
-    expect(outing.state.status).toEqual({ type: 'before_start' });
-    expect(outing.events).toEqual([]);
-  });
+  test.each([40, 120, 450])(
+    'nothing happens in a pen %d m back on the closing stretch',
+    (backM) => {
+      const outing = new Outing(laps, cues, { noiseM: 7 }).reportAt(3000 - backM, {
+        fixCount: 600,
+      });
+      expect(outing.state.status).toEqual({ type: 'before_start' });
+      expect(outing.events).toEqual([]);
+    },
+  );
 
-  it('covers a pen on a part of the course that leads past the start line', () => {
+  test('covers a pen on a part of the course that leads past the start line', () => {
     const route = buildRoute([
       [0, 0],
       [0, 500],
@@ -62,17 +67,17 @@ describe('before the start', () => {
     expect(new Outing(route, []).reportAt(2100).state.status).toEqual({ type: 'before_start' });
   });
 
-  it('applies again when the athlete walks from the line back to the pen', () => {
+  test('applies again when the athlete walks from the line back to the pen', () => {
     const { state } = new Outing(laps, []).travel(3000, 2700);
     expect(state).toMatchObject({ status: { type: 'before_start' }, startCrossedAtMs: null });
   });
 
-  it('adds no lap when a fix in the pen drifts onto the opening stretch', () => {
+  test('adds no lap when a fix in the pen drifts onto the opening stretch', () => {
     const outing = new Outing(buildLaps(400, 5), [], { intervalS: 4 }).reportAt(340).reportAt(60);
     expect(outing.travel(340, 550).state.progressM).toBeCloseTo(150, 0);
   });
 
-  it('shows a position off the route at once, without an event', () => {
+  test('shows a position off the route at once, without an event', () => {
     const outing = new Outing(straight, []).reportAt(0, { eastM: 400, fixCount: 10 });
     expect(outing.steps[0].state.status).toEqual({ type: 'off_route_before_joining' });
     expect(outing.events).toEqual([]);
@@ -80,36 +85,36 @@ describe('before the start', () => {
 });
 
 describe('startCrossedAtMs', () => {
-  it('is the time of leaving the line, not of arriving at it', () => {
+  test('is the time of leaving the line, not of arriving at it', () => {
     const outing = new Outing(laps, []).travel(2900, 3000).reportAt(0, { fixCount: 120 });
     const departureMs = outing.timeMs;
     expect(outing.travel(8, 3200).state.startCrossedAtMs).toBe(departureMs);
   });
 
-  it.each([8, 40, 85])('excludes a noisy wait %d m past the first point', (penM) => {
+  test.each([8, 40, 85])('excludes a noisy wait %d m past the first point', (penM) => {
     const outing = new Outing(straight, [], { noiseM: 8 }).reportAt(penM, { fixCount: 900 });
     const departureMs = outing.timeMs;
     const { startCrossedAtMs } = outing.travel(penM, 500).state;
     expect(Math.abs(startCrossedAtMs - departureMs)).toBeLessThan(30_000);
   });
 
-  it('does not advance during a slow walk from the line', () => {
+  test('does not advance during a slow walk from the line', () => {
     const { state } = new Outing(straight, [], { speedMps: 0.8 }).travel(20, 300);
     expect(state.startCrossedAtMs).toBe(1000);
   });
 
-  it('restarts after a warm-up along the route', () => {
+  test('restarts after a warm-up along the route', () => {
     const outing = new Outing(straight, []).travel(0, 800).travel(800, 0);
     expect(outing.state.startCrossedAtMs).toBe(outing.timeMs);
   });
 
-  it('is kept when the athlete turns back after 2.5 km', () => {
+  test('is kept when the athlete turns back after 2.5 km', () => {
     const outing = new Outing(laps, []).travel(0, 2500);
     const { startCrossedAtMs } = outing.state;
     expect(outing.travel(2500, 0).travel(3000, 2900).state.startCrossedAtMs).toBe(startCrossedAtMs);
   });
 
-  it('is null after joining mid-course', () => {
+  test('is null after joining mid-course', () => {
     expect(new Outing(straight, []).travel(5000, 5200).state.startCrossedAtMs).toBeNull();
   });
 });
