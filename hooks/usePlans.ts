@@ -37,6 +37,14 @@ export function useEditPlan(planId: string) {
   return useMutation({ mutationFn: (edit: PlanEdit) => planRepository.update(planId, edit) });
 }
 
+/** `useEditPlan` for an edit that a double tap must not apply twice. */
+export function useSingleFlightEditPlan(planId: string) {
+  const { planRepository } = useRuntime();
+  return useSingleFlightMutation({
+    mutationFn: (edit: PlanEdit) => planRepository.update(planId, edit),
+  });
+}
+
 export function useDeletePlan(onDeleted?: () => void) {
   const { planRepository } = useRuntime();
   return useMutation({

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { ChooseFileButton } from '@/components/files/ChooseFileButton';
 import { GpxErrorState } from '@/components/files/GpxErrorState';
 import { ImportForm } from '@/components/files/ImportForm';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { usePendingGpxFile } from '@/hooks/useGpxFile';
@@ -18,13 +18,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   return (
     <Screen>
       <Header title={t('import.title')} subtitle={incomingFile?.name}>
-        {gpxFile && (
-          <IconButton
-            label={t('import.chooseAnother')}
-            icon="folder-open-outline"
-            onPress={pickFile}
-          />
-        )}
+        {gpxFile && <ChooseFileButton onPress={pickFile} />}
       </Header>
       {!gpxFile && !error && <LoadingState message={t('import.reading')} />}
       {error && <GpxErrorState error={error} onPickFile={pickFile} />}

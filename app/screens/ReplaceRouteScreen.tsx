@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { ChooseFileButton } from '@/components/files/ChooseFileButton';
 import { GpxErrorState } from '@/components/files/GpxErrorState';
 import { ReplacementIntro } from '@/components/files/replaceRoute/ReplacementIntro';
 import { ReplacementReview } from '@/components/files/replaceRoute/ReplacementReview';
 import { PlanLoader } from '@/components/plan/PlanLoader';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useGpxFile } from '@/hooks/useGpxFile';
@@ -30,13 +30,7 @@ export function ReplaceRouteScreen({ navigation, route: { params } }: ScreenProp
       {({ plan, route }) => (
         <Screen>
           <Header title={t('replaceRoute.title')} subtitle={gpxFile?.fileName ?? plan.name}>
-            {gpxFile && (
-              <IconButton
-                label={t('import.chooseAnother')}
-                icon="folder-open-outline"
-                onPress={pickFile}
-              />
-            )}
+            {gpxFile && <ChooseFileButton onPress={pickFile} />}
           </Header>
           {status === 'idle' && <ReplacementIntro onPickFile={pickFile} />}
           {status === 'pending' && <LoadingState message={t('import.reading')} />}

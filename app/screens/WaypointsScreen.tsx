@@ -12,9 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { WaypointChecklist } from '@/components/waypoints/WaypointChecklist';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useSingleFlightEditPlan } from '@/hooks/usePlans';
 import { useSettings } from '@/hooks/useSettings';
-import { useSingleFlightMutation } from '@/hooks/useSingleFlightMutation';
 import { useWaypointSelection } from '@/hooks/useWaypointSelection';
 import { createDefaultContent } from '@/src/plan/cueDefaults';
 import { upsertCues } from '@/src/plan/cueEdits';
@@ -42,20 +41,13 @@ export function WaypointsScreen({ route: { params } }: ScreenProps<'Waypoints'>)
 function WaypointPicker({ plan, route, waypoints }: LoadedPlan) {
   const { t } = useTranslation();
   const selection = useWaypointSelection(route, waypoints, plan.cues);
-  const { planRepository } = useRuntime();
+  const { mutate, isPending, isSuccess } = useSingleFlightEditPlan(plan.id);
   const count = selection.selectedCount;
 
-  const {
-    mutate: addCues,
-    isPending,
-    isSuccess,
-  } = useSingleFlightMutation({
-    mutationFn: () =>
-      planRepository.update(plan.id, (latestPlan) =>
-        upsertCues(latestPlan, selection.createCues()),
-      ),
-    onSuccess: () => showToast('success', t('timeline.addedCues', { count })),
-  });
+  const addCues = () =>
+    mutate((latestPlan) => upsertCues(latestPlan, selection.createCues()), {
+      onSuccess: () => showToast('success', t('timeline.addedCues', { count })),
+    });
 
   return (
     <>

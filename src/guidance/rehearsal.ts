@@ -3,8 +3,8 @@ import {
   type Delivery,
   type DeliveryContext,
 } from '@/src/plan/delivery/composeDelivery';
+import { getPlannedTiming } from '@/src/plan/delivery/plannedTiming';
 import { REMINDER_DISTANCE_M } from '@/src/plan/delivery/reminder';
-import { createSchedule } from '@/src/plan/pacing/schedule';
 import { clamp } from '@/src/route/math';
 import { getPositionAt } from '@/src/route/route';
 
@@ -56,9 +56,8 @@ function composeAlerts(context: DeliveryContext, event: EngineEvent): RehearsalA
   const { plan, route } = context;
   const cue = plan.cues.find(({ id }) => id === event.cueId);
   if (!cue) return [];
-  const plannedS = createSchedule(plan, route)?.getElapsedAt(cue.distanceFromStartM) ?? null;
   const reminderDistanceM = event.type === 'reminder' ? event.aheadM : undefined;
-  const timing = { raceTimeS: plannedS, cutoffClockS: plannedS, reminderDistanceM };
+  const timing = { ...getPlannedTiming(plan, route, cue.distanceFromStartM), reminderDistanceM };
   return [{ cueId: cue.id, delivery: composeDelivery(context, cue, timing) }];
 }
 

@@ -1,11 +1,10 @@
 import { useCueForm } from '@/components/cue/form/useCueForm';
-import { useRuntime } from '@/hooks/useRuntime';
-import { useSingleFlightMutation } from '@/hooks/useSingleFlightMutation';
+import { useSingleFlightEditPlan } from '@/hooks/usePlans';
+import { useServices } from '@/hooks/useRuntime';
 import type { Cue } from '@/src/plan/cue';
 import { removeCue, upsertCues } from '@/src/plan/cueEdits';
 import { createPlacedCues, type DraftSource, findCrowdedCue } from '@/src/plan/placing';
 import { MAX_CUE_COUNT, type Plan } from '@/src/plan/plan';
-import type { PlanEdit } from '@/src/plan/planRepository';
 import type { Route } from '@/src/route/route';
 
 import { useDistanceInput } from './useDistanceInput';
@@ -19,13 +18,11 @@ export function useCueDraft(
   route: Route,
   { storedCue, content, distancesM }: DraftSource,
 ) {
-  const { services, planRepository } = useRuntime();
-  const { mutate, isPending } = useSingleFlightMutation({
-    mutationFn: (edit: PlanEdit) => planRepository.update(plan.id, edit),
-  });
+  const { createId } = useServices();
+  const { mutate, isPending } = useSingleFlightEditPlan(plan.id);
   const form = useCueForm(content);
   const { hasMoved, ...positions } = usePlacements(() =>
-    distancesM.map((distanceM) => ({ id: storedCue?.id ?? services.createId(), distanceM })),
+    distancesM.map((distanceM) => ({ id: storedCue?.id ?? createId(), distanceM })),
   );
   const { cursor, placements } = positions;
   const distanceInput = useDistanceInput(route, cursor);

@@ -2,7 +2,6 @@ import { i18n } from '@/src/i18n';
 import type { Route } from '@/src/route/route';
 
 import { createCue, type CueContent, sortCues } from '../cue';
-import { createSchedule } from '../pacing/schedule';
 import type { Plan } from '../plan';
 import type { Formatter } from '../units/format';
 
@@ -10,6 +9,7 @@ import { composeDelivery, type Delivery } from './composeDelivery';
 import { fillFactTemplate } from './deliveryTemplate';
 import type { FactRequirement } from './factResult';
 import { describeFact } from './facts';
+import { getPlannedTiming } from './plannedTiming';
 
 /** Where an unsaved cue would be. */
 export interface DraftPlacement {
@@ -23,14 +23,14 @@ export interface DraftPlacement {
 /** `text` is null for a time fact that has a value only during the activity. */
 export type FactPreview = { text: string | null } | { requirement: FactRequirement };
 
-/** The plan as it would be with the draft saved, and the moment of an arrival on schedule. */
+/** The plan as it would be with the draft saved, and the timing of an arrival on schedule. */
 function applyDraft(content: CueContent, { plan, route, distanceM, cueId }: DraftPlacement) {
   const title = content.title || i18n.t(`common.cueKind.${content.kind}`);
   const cue = createCue(cueId ?? 'draft', { ...content, title }, route, distanceM);
   const otherCues = plan.cues.filter(({ id }) => id !== cueId);
   const draftPlan = { ...plan, cues: sortCues([...otherCues, cue]) };
-  const plannedS = createSchedule(draftPlan, route)?.getElapsedAt(cue.distanceFromStartM) ?? null;
-  return { cue, plan: draftPlan, route, timing: { raceTimeS: plannedS, cutoffClockS: plannedS } };
+  const timing = getPlannedTiming(draftPlan, route, cue.distanceFromStartM);
+  return { cue, plan: draftPlan, route, timing };
 }
 
 export function previewDelivery(
