@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
-import { WatchStatusBadge } from '@/components/watch/WatchStatusBadge';
 import { useCueHistory } from '@/hooks/useCueHistory';
 import { useWatchStatus } from '@/hooks/useWatch';
 import { formatHoursMinutes, formatHoursMinutesSeconds } from '@/src/plan/units/format';
-import { sizes, spacing } from '@/src/theme';
+import { colors } from '@/src/theme';
 
 import { PlanMenuFlow, type PlanMenuFlowProps } from './PlanMenuFlow';
 
@@ -21,7 +18,7 @@ function formatGoalTime(goalTimeS: number): string {
 export function PlanEditorHeader({ plan, ...actionHandlers }: Omit<PlanMenuFlowProps, 'onClose'>) {
   const { t } = useTranslation();
   const { canUndo, canRedo, undoEdit, redoEdit } = useCueHistory(plan.id);
-  const watchStatus = useWatchStatus(plan);
+  const isWatchCopyOutdated = useWatchStatus(plan).type === 'outdated';
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const activity = t(`common.activity.${plan.activity}`);
@@ -35,7 +32,11 @@ export function PlanEditorHeader({ plan, ...actionHandlers }: Omit<PlanMenuFlowP
 
   return (
     <>
-      <Header title={plan.name} subtitle={subtitle}>
+      <Header
+        title={plan.name}
+        subtitle={isWatchCopyOutdated ? t('watch.status.outdated') : subtitle}
+        subtitleColor={isWatchCopyOutdated ? colors.warning : colors.muted}
+      >
         <IconButton
           label={t('planEditor.undo')}
           icon="arrow-undo"
@@ -56,18 +57,10 @@ export function PlanEditorHeader({ plan, ...actionHandlers }: Omit<PlanMenuFlowP
           onPress={() => setIsMenuOpen(true)}
         />
       </Header>
-      {watchStatus.type === 'outdated' && (
-        <Row style={styles.status}>
-          <WatchStatusBadge plan={plan} />
-        </Row>
-      )}
+
       {isMenuOpen && (
         <PlanMenuFlow plan={plan} onClose={() => setIsMenuOpen(false)} {...actionHandlers} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { paddingLeft: sizes.touchTarget + spacing.xs, paddingBottom: spacing.sm },
-});

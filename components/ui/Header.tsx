@@ -12,13 +12,20 @@ import { Text } from './Text';
 interface HeaderProps {
   title: string;
   subtitle?: string;
+  subtitleColor?: string;
   isModal?: boolean;
   /** Trailing actions. */
   children?: ReactNode;
 }
 
 /** The header of a pushed or modal screen. */
-export function Header({ title, subtitle, isModal = false, children }: HeaderProps) {
+export function Header({
+  title,
+  subtitle,
+  subtitleColor = colors.muted,
+  isModal = false,
+  children,
+}: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -34,7 +41,7 @@ export function Header({ title, subtitle, isModal = false, children }: HeaderPro
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color={colors.muted} numberOfLines={1}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={1}>
             {subtitle}
           </Text>
         )}

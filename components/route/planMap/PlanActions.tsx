@@ -58,7 +58,7 @@ export function PlanActions({
           onPress={onSendToWatch}
         />
         <Button
-          label={t(isGuiding ? 'route.actions.showGuidance' : 'route.actions.start')}
+          label={t(isGuiding ? 'route.actions.live' : 'route.actions.start')}
           color={guidanceColor}
           variant="filled"
           onPress={onStartGuidance}
